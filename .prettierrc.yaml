@@ -1,0 +1,4 @@
+endOfLine: lf
+tabWidth: 4
+semi: false
+trailingComma: all
