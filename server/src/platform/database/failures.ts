@@ -1,0 +1,25 @@
+type DriverError = Error & { code?: string; constraint?: string }
+
+/** Drizzle wraps the driver's error, which holds the SQLSTATE. */
+export function rootCauseOf(error: Error): DriverError {
+    return error.cause instanceof Error ? rootCauseOf(error.cause) : error
+}
+
+export function violates(error: unknown, constraint: string): boolean {
+    return (
+        error instanceof Error && rootCauseOf(error).constraint === constraint
+    )
+}
+
+// Network failures, and the SQLSTATE classes for lost connections, deadlocks,
+// exhausted resources and shutdowns.
+const OUTAGE_CODE =
+    /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|ENOSPC|08|40|53|57)/
+const OUTAGE_MESSAGE =
+    /^(Connection terminated|timeout exceeded|Client has encountered a connection error)/
+
+/** True when the same request may succeed later. */
+export function isOutage(error: Error): boolean {
+    const { code, message } = rootCauseOf(error)
+    return OUTAGE_CODE.test(String(code)) || OUTAGE_MESSAGE.test(message)
+}

@@ -1,0 +1,19 @@
+import { sql } from "drizzle-orm"
+import { sweepAttempts } from "./attempts"
+import type { Feature } from "./feature"
+import { serveWebApp } from "./http/webApp"
+import { sweepIdempotencyKeys } from "./idempotency"
+
+const PUBLIC = { config: { access: "public" } } as const
+
+export const platformFeature: Feature = {
+    async setUp({ http }, { db }) {
+        http.get("/health", PUBLIC, async () => {
+            await db.execute(sql`select 1`)
+            return { status: "ok" }
+        })
+        http.get("/openapi.json", PUBLIC, () => http.swagger())
+        await serveWebApp(http)
+    },
+    sweeps: { sweepAttempts, sweepIdempotencyKeys },
+}

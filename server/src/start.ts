@@ -1,0 +1,30 @@
+import { type App, buildApp } from "./app"
+import type { Context } from "./platform/context"
+import { everyMinute } from "./platform/sweeps"
+
+export interface RunningServer extends App {
+    context: Context
+    url: string
+    /** Finishes the requests under way, then closes the database. */
+    stop(): Promise<void>
+}
+
+export async function startServer(
+    context: Context,
+    { hasSweeps = true }: { hasSweeps?: boolean } = {},
+): Promise<RunningServer> {
+    const { PORT: port, HOST: host } = context.settings
+    const app = await buildApp(context)
+    const url = await app.http.listen({ port, host })
+    context.publicUrl ||= url
+    const stopSweeps = hasSweeps ? everyMinute(app.sweep) : undefined
+    return {
+        ...app,
+        context,
+        url,
+        async stop() {
+            await Promise.all([app.http.close(), stopSweeps?.()])
+            await context.database.close()
+        },
+    }
+}
