@@ -1,0 +1,67 @@
+import { foldText } from "../core/text"
+
+// "Ma." is absent on purpose: it stands for María.
+const TITLES = new Set(
+    (
+        "dr dra doctor doctora lic licda lcdo lcda licenciado licenciada " +
+        "ing ingeniero ingeniera arq arquitecto arquitecta " +
+        "mtro mtra maestro maestra prof profr profra profa profesor profesora " +
+        "psic psicologo psicologa abg abog abogado abogada " +
+        "cp cpc cpa contador contadora mvz qfb qbp biol enf nut ln lft odont " +
+        "med medico medica esp phd sr sra srta don dona"
+    ).split(" "),
+)
+// Written with dots, these fold into single letters, as initials do.
+const DOTTED_TITLE = /^(c p c|c p a|c p|m v z|q f b|q b p|l f t|ph d) (?=.* )/
+const PARTICLES = new Set(["de", "del", "la", "las", "los", "y", "e"])
+
+/** A name's folded words, without the titles that precede it. */
+export function nameWordsOf(name: string): string[] {
+    let rest = foldText(name)
+    for (;;) {
+        const [first = "", ...others] = rest.split(" ")
+        const shorter =
+            others.length > 0 && TITLES.has(first)
+                ? others.join(" ")
+                : rest.replace(DOTTED_TITLE, "")
+        if (shorter === rest) return rest === "" ? [] : rest.split(" ")
+        rest = shorter
+    }
+}
+
+/** False when a rename needs a new review. Case, accents and titles do not count. */
+export function isSameName(one: string, other: string): boolean {
+    return nameWordsOf(one).join(" ") === nameWordsOf(other).join(" ")
+}
+
+/** `partial`: all of the shorter name is in the longer one. */
+export type NameAgreement = "same" | "partial" | "different"
+
+function significantWordsOf(name: string): string[] {
+    return nameWordsOf(name)
+        .map((word) => (word === "ma" ? "maria" : word))
+        .filter((word) => !PARTICLES.has(word))
+}
+
+/** A hint for reviewers, whatever the order of the words: an INE prints surnames first. */
+export function compareNames(one: string, other: string): NameAgreement {
+    const [first, second] = [significantWordsOf(one), significantWordsOf(other)]
+    const [shorter, longer] =
+        first.length <= second.length ? [first, second] : [second, first]
+    const unmatched = [...longer]
+    const strays = shorter.filter((word) => {
+        const index = unmatched.indexOf(word)
+        if (index >= 0) unmatched.splice(index, 1)
+        return index < 0
+    })
+    if (shorter.length === 0) return "different"
+    if (strays.length === 0 && unmatched.length === 0) return "same"
+    const areInitials = strays.every(
+        (word) =>
+            word.length === 1 &&
+            unmatched.some((full) => full.startsWith(word)),
+    )
+    return areInitials && shorter.length - strays.length >= 2
+        ? "partial"
+        : "different"
+}
