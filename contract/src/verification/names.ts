@@ -43,25 +43,35 @@ function significantWordsOf(name: string): string[] {
         .filter((word) => !PARTICLES.has(word))
 }
 
+/** The words of `part` that `whole` lacks, counting repeats. */
+function missingWords(part: string[], whole: string[]): string[] {
+    const unused = [...whole]
+    return part.filter((word) => {
+        const index = unused.indexOf(word)
+        if (index >= 0) unused.splice(index, 1)
+        return index < 0
+    })
+}
+
+function isShortFormOf(part: string[], whole: string[]): boolean {
+    const [strays, spare] = [
+        missingWords(part, whole),
+        missingWords(whole, part),
+    ]
+    const isInitial = (word: string): boolean =>
+        word.length === 1 && spare.some((full) => full.startsWith(word))
+    return part.length - strays.length >= 2 && strays.every(isInitial)
+}
+
 /** A hint for reviewers, whatever the order of the words: an INE prints surnames first. */
 export function compareNames(one: string, other: string): NameAgreement {
     const [first, second] = [significantWordsOf(one), significantWordsOf(other)]
-    const [shorter, longer] =
-        first.length <= second.length ? [first, second] : [second, first]
-    const unmatched = [...longer]
-    const strays = shorter.filter((word) => {
-        const index = unmatched.indexOf(word)
-        if (index >= 0) unmatched.splice(index, 1)
-        return index < 0
-    })
-    if (shorter.length === 0) return "different"
-    if (strays.length === 0 && unmatched.length === 0) return "same"
-    const areInitials = strays.every(
-        (word) =>
-            word.length === 1 &&
-            unmatched.some((full) => full.startsWith(word)),
-    )
-    return areInitials && shorter.length - strays.length >= 2
+    const isSame =
+        first.length > 0 &&
+        first.length === second.length &&
+        missingWords(first, second).length === 0
+    if (isSame) return "same"
+    return isShortFormOf(first, second) || isShortFormOf(second, first)
         ? "partial"
         : "different"
 }
