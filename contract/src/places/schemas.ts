@@ -1,4 +1,5 @@
 import * as z from "zod"
+import { pageQuery } from "../core/paging"
 
 export const PLACE_KINDS = ["municipality", "metro", "state"] as const
 export type PlaceKind = (typeof PLACE_KINDS)[number]
@@ -14,3 +15,19 @@ export const placeSchema = z.object({
     label: z.string(),
 })
 export type PlaceSummary = z.infer<typeof placeSchema>
+
+export const LONGEST_QUERY = 200
+export const MOST_RECENT_PLACES = 5
+
+export const queryText = z.string().max(LONGEST_QUERY).default("")
+
+export const placeParams = z.object({ id: z.string() })
+
+export const placeQuery = pageQuery.extend({
+    q: queryText,
+    /** Leaves out metro areas and states. */
+    kind: z.literal("municipality").optional(),
+    /** Comma-separated ids of places to put first, when they match. */
+    recent: z.string().max(400).optional(),
+})
+export type PlaceQuery = z.output<typeof placeQuery>

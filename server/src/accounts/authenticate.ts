@@ -2,9 +2,10 @@ import { accountErrors } from "@avalado/contract/accounts/errors"
 import type { AccountStatus } from "@avalado/contract/accounts/schemas"
 import type { Access } from "@avalado/contract/core/endpoint"
 import { commonErrors } from "@avalado/contract/core/errors"
-import { eq } from "drizzle-orm"
+import { eq, sql } from "drizzle-orm"
 import type { FastifyRequest } from "fastify"
 import type { Context } from "../platform/context"
+import { preparedOnce } from "../platform/database/prepared"
 import { ApiError } from "../platform/errors"
 import type { Caller } from "../platform/http/caller"
 import { sessions, users } from "./tables"
@@ -17,13 +18,8 @@ export function requireActive(status: AccountStatus): void {
     if (status === "deleted") throw new ApiError(accountErrors.account_deleted)
 }
 
-/** Reads the database each time, so that suspension and sign-out act at once. */
-export async function authenticate(
-    context: Context,
-    token: string,
-): Promise<Caller> {
-    const { sid, exp } = accessTokens.read(context, token)
-    const [user] = await context.db
+const sessionUser = preparedOnce((db) =>
+    db
         .select({
             id: users.id,
             role: users.role,
@@ -33,7 +29,17 @@ export async function authenticate(
         })
         .from(sessions)
         .innerJoin(users, eq(users.id, sessions.userId))
-        .where(eq(sessions.id, sid))
+        .where(eq(sessions.id, sql.placeholder("sid")))
+        .prepare("session_user"),
+)
+
+/** Reads the database each time, so that suspension and sign-out act at once. */
+export async function authenticate(
+    context: Context,
+    token: string,
+): Promise<Caller> {
+    const { sid, exp } = accessTokens.read(context, token)
+    const [user] = await sessionUser(context.db).execute({ sid })
     if (!user) throw new ApiError(commonErrors.unauthenticated)
     requireActive(user.status)
     return {

@@ -26,6 +26,7 @@ export const STATE_NAMES: StateNames[] = [
         "Distrito Federal",
         "México DF",
         "Mexico City",
+        "México",
     ),
     state("Durango", "Dgo."),
     state("Guanajuato", "Gto."),

@@ -1,0 +1,25 @@
+// In order: each rule sees the result of those before it.
+const SOUND_RULES: [RegExp, string][] = [
+    [/ph/g, "f"],
+    [/[cs]h(?![lr])/g, "#"],
+    [/h/g, ""],
+    [/c(?=[eiy])|z|ps|^x(?=o)/g, "s"],
+    [/qu(?=[ei]|$)|[cq]/g, "k"],
+    [/g(?=[ei])|^x/g, "j"],
+    [/gu(?=[ei])/g, "g"],
+    [/gu(?=a)|w/g, "u"],
+    [/ll|y/g, "i"],
+    [/x/g, "ks"],
+    [/v/g, "b"],
+    [/mb/g, "nb"],
+    [/(\D)\1+/g, "$1"],
+]
+
+/** The same key for folded words that sound alike in Mexican Spanish. */
+export function soundOf(word: string): string {
+    let sound = word
+    for (const [spelling, letter] of SOUND_RULES) {
+        sound = sound.replace(spelling, letter)
+    }
+    return sound
+}
