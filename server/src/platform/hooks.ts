@@ -14,6 +14,8 @@ export interface HookEvents {
         before: ProfileFacts | null
         after: ProfileFacts
     }
+    /** Someone else opened the profile. The viewer is null on the public site. */
+    profileViewed: { professionalId: string; viewerId: string | null }
     /** The account has just stopped being active. Do only what must show at once. */
     accountClosed: { userId: string; status: "suspended" | "deleted" }
     /** A sweep is erasing a deleted account. It may run again after a crash. */
