@@ -9,7 +9,7 @@ const webAddress = z.url({ protocol: /^https?$/ })
 const environmentSchema = z.object({
     PORT: z.coerce.number().int().min(0).max(65535).default(3000),
     HOST: z.string().default("127.0.0.1"),
-    DATA_DIR: z.string().default(".data"),
+    DATA_DIR: z.string().default(".data/serve"),
     DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
     AVALADO_SECRET: z.string().min(32).optional(),
     PUBLIC_URL: webAddress.optional(),
