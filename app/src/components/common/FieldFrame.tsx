@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from "react"
+import { useTranslation } from "react-i18next"
+import { AppText } from "./AppText"
+import { Row } from "./Row"
+import { Stack } from "./Stack"
+
+export interface FieldProps<Value> {
+    label: string
+    value: Value
+    onChange: (value: Value) => void
+    error?: string
+    hint?: string
+    isOptional?: boolean
+    isDisabled?: boolean
+}
+
+interface FieldFrameProps extends Partial<
+    Pick<FieldProps<never>, "label" | "error" | "hint" | "isOptional">
+> {
+    counter?: string
+    children: ReactNode
+}
+
+/** The label above a field, and its hint or error beneath. */
+export function FieldFrame({
+    label,
+    error,
+    hint,
+    isOptional,
+    counter,
+    children,
+}: FieldFrameProps): ReactElement {
+    const { t } = useTranslation()
+    const note = error || hint
+    return (
+        <Stack gap="xs">
+            {!!label && (
+                <AppText variant="label">
+                    {label}
+                    {isOptional && (
+                        <AppText
+                            variant="small"
+                            color="muted"
+                        >{` (${t("optional")})`}</AppText>
+                    )}
+                </AppText>
+            )}
+            {children}
+            {!!(note || counter) && (
+                <Row align="flex-start">
+                    <Stack grow>
+                        {!!note && (
+                            <AppText
+                                key={note}
+                                variant="small"
+                                color={error ? "danger" : "muted"}
+                                role={error ? "alert" : undefined}
+                            >
+                                {note}
+                            </AppText>
+                        )}
+                    </Stack>
+                    {!!counter && (
+                        <AppText variant="caption" color="muted">
+                            {counter}
+                        </AppText>
+                    )}
+                </Row>
+            )}
+        </Stack>
+    )
+}

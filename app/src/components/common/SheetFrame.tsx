@@ -1,0 +1,64 @@
+import { type ReactElement, useEffect, useRef } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import ActionSheet, { type ActionSheetRef } from "react-native-actions-sheet"
+import { RADIUS, SIZE } from "../../config/theme/tokens"
+import { useReducedMotion } from "../../hooks/useReducedMotion"
+import { createStyles } from "../../hooks/useTheme"
+import { OverlayHost } from "./OverlayHost"
+import type { SheetFrameProps } from "./SheetFrameProps"
+
+export function SheetFrame({
+    label,
+    isOpen,
+    onClose,
+    isTall,
+    children,
+}: SheetFrameProps): ReactElement | null {
+    const { t } = useTranslation()
+    const styles = useStyles()
+    const sheet = useRef<ActionSheetRef>(null)
+    const isMotionReduced = useReducedMotion()
+
+    useEffect(() => {
+        if (isOpen) sheet.current?.show()
+    }, [isOpen])
+
+    // Leaving without an animation lets another sheet or a picker open at once, which iOS otherwise refuses.
+    if (!isOpen) return null
+    return (
+        <ActionSheet
+            ref={sheet}
+            animated={!isMotionReduced}
+            defaultOverlayOpacity={0.5}
+            containerStyle={[styles.sheet, isTall && styles.tall]}
+            backdropProps={{ role: "button", "aria-label": t("close") }}
+            ExtraOverlayComponent={<OverlayHost />}
+            onRequestClose={() => {
+                onClose()
+                return false
+            }}
+        >
+            <View
+                aria-label={label}
+                aria-modal
+                onAccessibilityEscape={onClose}
+                style={styles.content}
+            >
+                {children}
+            </View>
+        </ActionSheet>
+    )
+}
+
+const useStyles = createStyles(({ colors }) => ({
+    sheet: {
+        maxWidth: SIZE.column,
+        alignSelf: "center",
+        borderTopLeftRadius: RADIUS.sheet,
+        borderTopRightRadius: RADIUS.sheet,
+        backgroundColor: colors.page,
+    },
+    tall: { height: "90%" },
+    content: { flexGrow: 1, flexShrink: 1, maxHeight: "100%" },
+}))

@@ -1,0 +1,50 @@
+import type { ReactElement } from "react"
+import { StyleSheet } from "react-native"
+import { SIZE, SPACE } from "../../config/theme/tokens"
+import { AppText } from "./AppText"
+import { FieldFrame, type FieldProps } from "./FieldFrame"
+import { Stack } from "./Stack"
+import { SwitchTrack } from "./SwitchTrack"
+import { Touchable } from "./Touchable"
+
+export function SwitchField({
+    label,
+    value,
+    onChange,
+    error,
+    hint,
+    isDisabled,
+}: FieldProps<boolean>): ReactElement {
+    return (
+        <FieldFrame error={error}>
+            <Touchable
+                role="switch"
+                aria-checked={value}
+                aria-label={label}
+                accessibilityHint={hint}
+                onPress={() => onChange(!value)}
+                isDisabled={isDisabled}
+                style={styles.row}
+            >
+                <Stack grow gap="none">
+                    <AppText weight="medium">{label}</AppText>
+                    {!!hint && (
+                        <AppText variant="small" color="muted">
+                            {hint}
+                        </AppText>
+                    )}
+                </Stack>
+                <SwitchTrack isOn={value} />
+            </Touchable>
+        </FieldFrame>
+    )
+}
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: SPACE.md,
+        minHeight: SIZE.touch,
+    },
+})

@@ -1,0 +1,38 @@
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { RADIUS, SPACE } from "../../../config/theme/tokens"
+import { createStyles } from "../../../hooks/useTheme"
+import { AppText } from "../../common/AppText"
+import { Icon } from "../../common/Icon"
+import { Stack } from "../../common/Stack"
+
+export function Brand(): ReactElement {
+    const { t } = useTranslation("auth")
+    const styles = useStyles()
+    const margins = {
+        paddingTop: useSafeAreaInsets().top + SPACE.md,
+        paddingBottom: SPACE.sm,
+    }
+    return (
+        <Stack gap="xs" align="center" style={margins}>
+            <View style={styles.mark}>
+                <Icon name="check-decagram" size={48} />
+            </View>
+            <AppText variant="title">Avalado</AppText>
+            <AppText color="muted" align="center">
+                {t("tagline")}
+            </AppText>
+        </Stack>
+    )
+}
+
+const useStyles = createStyles(({ colors }) => ({
+    mark: {
+        marginBottom: SPACE.xs,
+        padding: SPACE.ms,
+        borderRadius: RADIUS.pill,
+        backgroundColor: colors.pale,
+    },
+}))

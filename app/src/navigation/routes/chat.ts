@@ -1,0 +1,25 @@
+import type { RouteTable } from "../routeTable"
+
+export type ChatParams = {
+    Chats: undefined
+    ChatThread: { userId: string }
+    Notifications: undefined
+}
+
+export const chatRoutes: RouteTable<ChatParams> = {
+    Chats: {
+        path: "chats",
+        load: async () =>
+            (await import("../../screens/UnbuiltScreen")).UnbuiltScreen,
+    },
+    ChatThread: {
+        path: "chats/:userId",
+        load: async () =>
+            (await import("../../screens/UnbuiltScreen")).UnbuiltScreen,
+    },
+    Notifications: {
+        path: "notifications",
+        load: async () =>
+            (await import("../../screens/UnbuiltScreen")).UnbuiltScreen,
+    },
+}
