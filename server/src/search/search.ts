@@ -1,0 +1,114 @@
+import type { Page } from "@avalado/contract/core/paging"
+import type {
+    CountedPlace,
+    PlaceCountQuery,
+    SearchQuery,
+    SearchResults,
+} from "@avalado/contract/search/schemas"
+import { findPlace, type Place } from "../places/places"
+import { suggestPlaces } from "../places/suggestions"
+import { invalidField } from "../platform/errors"
+import { correctedText, markSpecialties } from "./explain"
+import { applyFilters, countWith, findLoosenings } from "./filters"
+import type { View } from "./index/LiveDirectory"
+import type { Bits } from "./index/Postings"
+import { VERIFIED } from "./index/terms"
+import { matchWords, understand, type Understanding } from "./query/understand"
+import { rankPage } from "./ranking"
+import { splitWords } from "./vocabulary/words"
+
+const MOST_CITY_CHOICES = 4
+
+function readCity(id: string | undefined): Place | null {
+    const place = id ? findPlace(id) : null
+    if (place !== undefined) return place
+    throw invalidField("city", {
+        es: "No conocemos ese lugar. Elige uno de la lista.",
+        en: "We do not know that place. Choose one from the list.",
+    })
+}
+
+/** Of several places with one name, the one in the state that was already chosen. */
+function chooseCity(named: Place[], chosen: Place | null): Place {
+    const [likeliest] = named as [Place]
+    const isNamesake = ({ name, kind, stateId }: Place): boolean =>
+        name === likeliest.name &&
+        kind === likeliest.kind &&
+        stateId === chosen?.stateId
+    return named.find(isNamesake) ?? likeliest
+}
+
+function countIn(
+    view: View,
+    places: Place[],
+    people: Bits,
+    verified: boolean,
+): CountedPlace[] {
+    return places.map((city) => ({
+        ...city,
+        count: countWith(view.directory.postings, people, { city, verified }),
+    }))
+}
+
+function describeCityInText(
+    view: View,
+    { matches, city: named }: Understanding,
+    city: Place | null,
+    verified: boolean,
+): SearchResults["cityInText"] {
+    if (!named) return null
+    const { isApplied, otherWords, places } = named
+    const others = places
+        .filter((place) => !isApplied || place !== city)
+        .slice(0, MOST_CITY_CHOICES)
+    const people = isApplied ? matches.all : matchWords(view, otherWords).all
+    return {
+        isApplied,
+        otherWords: otherWords.map((word) => word.typed).join(" "),
+        choices: countIn(view, others, people, verified),
+    }
+}
+
+export function search(view: View, query: SearchQuery): SearchResults {
+    const { directory } = view
+    const { postings } = directory
+    const { verified } = query
+    const chosen = readCity(query.city)
+    const words = splitWords(query.q)
+    const understanding = understand(view, query.q, words)
+    const { matches, city: named } = understanding
+    const city = named?.isApplied ? chooseCity(named.places, chosen) : chosen
+
+    const inCity = applyFilters(postings, matches.all, {
+        city,
+        verified: false,
+    })
+    const shown = applyFilters(postings, inCity, { city: null, verified })
+    const { slots, nextCursor } = rankPage(directory, matches, shown, query)
+    const items = slots.map((slot) => directory.card(slot))
+    markSpecialties(items, matches)
+    return {
+        items,
+        nextCursor,
+        total: inCity.size(),
+        verifiedTotal: inCity.intersection_size(postings.anyOf([VERIFIED])),
+        city,
+        searchedFor: items[0] ? correctedText(words, items[0], matches) : null,
+        cityInText: describeCityInText(view, understanding, city, verified),
+        loosenings: shown.isEmpty()
+            ? findLoosenings(postings, matches.all, { city, verified })
+            : [],
+    }
+}
+
+export function countPlaces(
+    view: View,
+    query: PlaceCountQuery,
+): Page<CountedPlace> {
+    const { items, nextCursor } = suggestPlaces(query)
+    const { matches } = understand(view, query.text, splitWords(query.text))
+    return {
+        items: countIn(view, items, matches.all, query.verified),
+        nextCursor,
+    }
+}

@@ -1,0 +1,90 @@
+import { foldText } from "@avalado/contract/core/text"
+
+function setOf(words: string): Set<string> {
+    return new Set(words.trim().split(/\s+/))
+}
+
+/** They say nothing about whom to find. */
+export const FILLERS = setOf(`
+    a al con de del e el en la las lo los o para por que se sobre u un una y
+    mi mis me su tu es como donde hay algun alguna alguien favor
+    busco buscar buscando necesito necesita quiero quisiera ocupo requiero
+    ayuda ayude ayudar hacer haga sacar tramitar tengo tiene duele duelen
+    vea atienda problema problemas servicio servicios cita consulta
+    cerca cercano cercana aqui zona centro linea online domicilio
+    buen buena buenos buenas mejor mejores barato barata urgente confianza
+    recomendado recomendada verificado verificada verificados verificadas
+    especialista especialistas especializado especializada especialidad
+    experto experta profesional profesionales profesionista profesionistas
+    cedula numero num no
+    an and at for i in my near need of the to who with find looking want
+    best good specialist specialists license
+`)
+
+/** Abbreviated titles, each with the word that it stands for. */
+export const TITLES = new Map(
+    Object.entries({
+        doctor: "dr dra drs doc",
+        licenciado: "lic lcdo lcda licda ldo",
+        arquitecto: "arq",
+        ingeniero: "ing",
+        contador: "cp cpc",
+        psicologo: "psic",
+        maestro: "mtro mtra prof profa",
+        abogado: "abg",
+        veterinario: "mvz",
+        enfermero: "enf",
+        nutriologo: "nut ln",
+        senor: "sr sra srita mr mrs ms",
+    }).flatMap(([word, short]) =>
+        short.split(" ").map((title) => [title, word] as const),
+    ),
+)
+
+/** Titles in full: they suggest a profession, but anyone may be called so. */
+export const FULL_TITLES = setOf(`
+    doctor doctora licenciado licenciada maestro maestra senor senora
+`)
+
+// What tells a field from its practitioner, in Spanish and in English.
+const DERIVED =
+    /(?<=^.{4,})(?:ista|euta|ic[oa]|i[ao]|ician|ist|ic|ie|y)s?$|(?<=^.{3,})(?:[aeo]s?|s)$/
+
+const IRREGULAR_STEMS = new Map([
+    ["cirujan", "cirug"],
+    ["surgeon", "surger"],
+    ["engineering", "engineer"],
+])
+
+/** One key for the masculine, feminine and plural, the field and its practitioner. */
+export function stemOf(word: string): string {
+    const stem = word.replace(/(?<=^.+[aei])ces$/, "z").replace(DERIVED, "")
+    return IRREGULAR_STEMS.get(stem) ?? stem
+}
+
+/** A word as it was typed, and folded for comparing. */
+export interface Word {
+    typed: string
+    folded: string
+}
+
+export function splitWords(text: string): Word[] {
+    // "C.P." is the one title that is written as two words.
+    const runs = text
+        .normalize("NFKC")
+        .replace(/\bc\.\s?p\b\.?/gi, "CP ")
+        .match(/[\p{L}\p{N}\p{M}]+/gu)
+    return (runs ?? [])
+        .map((typed) => ({ typed, folded: foldText(typed) }))
+        .filter(({ folded }) => folded !== "")
+}
+
+export function meaningfulWords(text: string): Word[] {
+    return splitWords(text).filter(({ folded }) => !FILLERS.has(folded))
+}
+
+export function nameWords(displayName: string): string[] {
+    return foldText(displayName)
+        .split(" ")
+        .filter((word) => word !== "" && !TITLES.has(word))
+}
