@@ -119,6 +119,14 @@ CREATE TABLE "profiles" (
 	CONSTRAINT "profiles_slug_unique" UNIQUE("slug")
 );
 --> statement-breakpoint
+CREATE TABLE "search_slots" (
+	"slot" integer PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"version" bigint NOT NULL,
+	CONSTRAINT "search_slots_userId_unique" UNIQUE("user_id"),
+	CONSTRAINT "search_slots_version_unique" UNIQUE("version")
+);
+--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
