@@ -9,6 +9,7 @@ import {
     markAllRead,
     markRead,
 } from "./inbox"
+import { deliverNotices } from "./live"
 import { sendNoticeMails } from "./outbox"
 
 export const notificationsFeature: Feature = {
@@ -32,6 +33,7 @@ export const notificationsFeature: Feature = {
         route(notificationApi.unregisterDevice, ({ caller }) =>
             unregisterDevice(db, caller),
         )
+        deliverNotices(context)
         hooks.add({
             accountErased: (tx, { userId }) => eraseNotices(tx, userId),
         })

@@ -6,6 +6,7 @@ import {
     type Notice,
 } from "@avalado/contract/notifications/schemas"
 import { and, desc, eq, lte, ne, not, or, type SQL } from "drizzle-orm"
+import { alias } from "drizzle-orm/pg-core"
 import { users } from "../accounts/tables"
 import { isVisibleTo } from "../accounts/visibility"
 import type { Db } from "../platform/database/types"
@@ -13,10 +14,13 @@ import { found } from "../platform/errors"
 import { pastCursor, toPage } from "../platform/paging"
 import { deviceTokens, notifications } from "./tables"
 
+const owners = alias(users, "owners")
+
 export interface NoticeRow {
     notice: typeof notifications.$inferSelect
     /** Null for a deleted account too. */
     actorName: string | null
+    isSilent: boolean
 }
 
 /** Blocks hide message notices, but not those of existing appointments. */
@@ -37,8 +41,13 @@ export function readNotices(
     limit: number,
 ): Promise<NoticeRow[]> {
     return db
-        .select({ notice: notifications, actorName: users.displayName })
+        .select({
+            notice: notifications,
+            actorName: users.displayName,
+            isSilent: not(owners.notificationsEnabled).mapWith(Boolean),
+        })
         .from(notifications)
+        .innerJoin(owners, eq(owners.id, notifications.userId))
         .leftJoin(
             users,
             and(
