@@ -1,6 +1,9 @@
 import type { ReactElement } from "react"
+import { useSafetyStore } from "../../../store/safetyStore"
+import { SafetySheet } from "./SafetySheet"
 
-/** Mounted while someone is signed in: holds the Report sheet. Part of the first download. */
+/** One sheet for the whole app, since list rows are recycled and keep no state. */
 export function ReportHost(): ReactElement | null {
-    return null
+    const subject = useSafetyStore((state) => state.subject)
+    return subject && <SafetySheet key={subject.targetId} subject={subject} />
 }

@@ -1,0 +1,20 @@
+import type { TargetType } from "@avalado/contract/moderation/schemas"
+import { useTranslation } from "react-i18next"
+import { askToConfirm } from "../../store/overlayStore"
+
+type Ask = (
+    action: "remove" | "suspend",
+    target: TargetType,
+) => Promise<boolean>
+
+/** Asks a staff member to confirm, saying what the action will do. */
+export function useStaffQuestion(): Ask {
+    const { t } = useTranslation("safety")
+    return (action, target) =>
+        askToConfirm({
+            title: t(`questions.${action}`),
+            message: t(`warnings.${action === "remove" ? target : action}`),
+            confirmLabel: t(`confirm.${action}`),
+            isDestructive: true,
+        })
+}
