@@ -1,3 +1,18 @@
+import { reviewApi } from "@avalado/contract/reviews/endpoints"
+import { readerOf } from "../booking/feature"
 import type { Feature } from "../platform/feature"
+import { idempotencyKeyOf } from "../platform/idempotency"
+import { listReviews, writeReview } from "./reviews"
 
-export const reviewsFeature: Feature = { setUp() {} }
+export const reviewsFeature: Feature = {
+    setUp(api, context) {
+        api.route(reviewApi.write, (call) => {
+            const { params, body, request } = call
+            const key = idempotencyKeyOf(request)
+            return writeReview(context, readerOf(call), params.id, body, key)
+        })
+        api.route(reviewApi.list, (call) =>
+            listReviews(context, readerOf(call), call.params.id, call.query),
+        )
+    },
+}
