@@ -40,6 +40,44 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_phone_unique" UNIQUE("phone")
 );
 --> statement-breakpoint
+CREATE TABLE "appointments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"client_id" uuid NOT NULL,
+	"professional_id" uuid NOT NULL,
+	"service_id" uuid NOT NULL,
+	"service_name" text NOT NULL,
+	"price_mxn" numeric(8, 2) NOT NULL,
+	"duration_min" integer NOT NULL,
+	"format" text NOT NULL,
+	"start_at" timestamp (3) with time zone NOT NULL,
+	"end_at" timestamp (3) with time zone NOT NULL,
+	"time_zone" text NOT NULL,
+	"local_date" date NOT NULL,
+	"note" text,
+	"state" text NOT NULL,
+	"cancelled_by" uuid,
+	"review_id" uuid,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "appointments_in_order" CHECK ("appointments"."start_at" < "appointments"."end_at"),
+	CONSTRAINT "appointments_two_people" CHECK ("appointments"."client_id" <> "appointments"."professional_id")
+);
+--> statement-breakpoint
+CREATE TABLE "schedules" (
+	"professional_id" uuid PRIMARY KEY NOT NULL,
+	"rules" jsonb NOT NULL,
+	"blocked_dates" jsonb DEFAULT '[]'::jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "services" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"professional_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"price_mxn" numeric(8, 2) NOT NULL,
+	"duration_min" integer NOT NULL,
+	"format" text NOT NULL,
+	"active" boolean DEFAULT true NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "conversations" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"low_id" uuid NOT NULL,
@@ -152,6 +190,19 @@ CREATE TABLE "profiles" (
 	CONSTRAINT "profiles_slug_unique" UNIQUE("slug")
 );
 --> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"appointment_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"professional_id" uuid NOT NULL,
+	"stars" smallint NOT NULL,
+	"text" text NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reviews_appointmentId_unique" UNIQUE("appointment_id"),
+	CONSTRAINT "reviews_stars" CHECK ("reviews"."stars" between 1 and 5)
+);
+--> statement-breakpoint
 CREATE TABLE "search_slots" (
 	"slot" integer PRIMARY KEY NOT NULL,
 	"user_id" uuid,
@@ -163,6 +214,10 @@ CREATE TABLE "search_slots" (
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "appointments" ADD CONSTRAINT "appointments_client_id_users_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "appointments" ADD CONSTRAINT "appointments_professional_id_users_id_fk" FOREIGN KEY ("professional_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schedules" ADD CONSTRAINT "schedules_professional_id_users_id_fk" FOREIGN KEY ("professional_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "services" ADD CONSTRAINT "services_professional_id_users_id_fk" FOREIGN KEY ("professional_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversation_members" ADD CONSTRAINT "conversation_members_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversation_members" ADD CONSTRAINT "conversation_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -173,10 +228,17 @@ ALTER TABLE "notice_mails" ADD CONSTRAINT "notice_mails_notification_id_notifica
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_appointment_id_appointments_id_fk" FOREIGN KEY ("appointment_id") REFERENCES "public"."appointments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_client_id_users_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_professional_id_users_id_fk" FOREIGN KEY ("professional_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "users_closed_index" ON "users" USING btree ("status","closed_at","id") WHERE "users"."status" <> 'active' and "users"."erased_at" is null;--> statement-breakpoint
+CREATE INDEX "appointments_professional_id_start_at_id_index" ON "appointments" USING btree ("professional_id","start_at","id");--> statement-breakpoint
+CREATE INDEX "appointments_client_id_start_at_id_index" ON "appointments" USING btree ("client_id","start_at","id");--> statement-breakpoint
+CREATE INDEX "appointments_requested_index" ON "appointments" USING btree ("start_at") WHERE "appointments"."state" = 'requested';--> statement-breakpoint
+CREATE INDEX "services_professional_id_index" ON "services" USING btree ("professional_id");--> statement-breakpoint
 CREATE INDEX "conversation_members_list_index" ON "conversation_members" USING btree ("user_id","last_message_at","conversation_id");--> statement-breakpoint
 CREATE INDEX "conversation_members_unread_index" ON "conversation_members" USING btree ("user_id") WHERE "conversation_members"."unread_count" > 0;--> statement-breakpoint
 CREATE INDEX "messages_first_index" ON "messages" USING btree ("sender_id","created_at") WHERE "messages"."seq" = 1;--> statement-breakpoint
@@ -189,4 +251,6 @@ CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("user_
 CREATE UNIQUE INDEX "notifications_one_per_sender" ON "notifications" USING btree ("subject_id","user_id") WHERE "notifications"."kind" = 'message';--> statement-breakpoint
 CREATE INDEX "notifications_actor_id_index" ON "notifications" USING btree ("actor_id");--> statement-breakpoint
 CREATE INDEX "attempts_reset_at_index" ON "attempts" USING btree ("reset_at");--> statement-breakpoint
-CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");
+CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "reviews_professional_id_created_at_id_index" ON "reviews" USING btree ("professional_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "reviews_client_id_index" ON "reviews" USING btree ("client_id");
