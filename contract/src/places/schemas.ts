@@ -16,8 +16,10 @@ export const placeSchema = z.object({
 })
 export type PlaceSummary = z.infer<typeof placeSchema>
 
+/** A state whose municipalities are one city. */
+export const MEXICO_CITY = "09"
+
 export const LONGEST_QUERY = 200
-export const MOST_RECENT_PLACES = 5
 
 export const queryText = z.string().max(LONGEST_QUERY).default("")
 

@@ -1,12 +1,11 @@
 import type { Page } from "@avalado/contract/core/paging"
 import { foldText } from "@avalado/contract/core/text"
-import type { PlaceQuery } from "@avalado/contract/places/schemas"
+import { MEXICO_CITY, type PlaceQuery } from "@avalado/contract/places/schemas"
 import * as z from "zod"
 import { decodeCursor, encodeCursor } from "../platform/paging"
 import { PLACES_BY_SIZE, placesLike, placesNamed } from "./matching"
 import { findMunicipality, findPlace, type Place } from "./places"
 
-const MEXICO_CITY = "09"
 const offsetSchema = z.int().min(0)
 
 // Mexico City is one choice, and then come the biggest cities.
