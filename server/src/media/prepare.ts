@@ -1,9 +1,12 @@
 import { mediaErrors } from "@avalado/contract/media/errors"
-import type { MediaPurpose } from "@avalado/contract/media/rules"
+import { isTooLong, type MediaPurpose } from "@avalado/contract/media/rules"
 import { ApiError } from "../platform/errors"
 import { prepareImage } from "./images"
 import { readAt, type Spooled } from "./spool"
 import type { PreparedFile } from "./store"
+import { openContainer, refuseVideo } from "./video/container"
+import { cleanMp4 } from "./video/mp4"
+import { cleanWebm } from "./video/webm"
 
 const PDF_TAIL_BYTES = 4096
 
@@ -11,6 +14,20 @@ async function requireWholePdf({ file, bytes }: Spooled): Promise<void> {
     const start = Math.max(0, bytes - PDF_TAIL_BYTES)
     const tail = await readAt(file, start, PDF_TAIL_BYTES)
     if (!tail.includes("%%EOF")) throw new ApiError(mediaErrors.damaged_file)
+}
+
+async function cleanVideo({ file, bytes, format }: Spooled): Promise<number> {
+    const clean = format === "webm" ? cleanWebm : cleanMp4
+    const durationMs = await clean(openContainer(file, bytes)).catch(
+        (error: unknown) => {
+            // A table shorter than it claims makes a read fall off its buffer.
+            if (error instanceof RangeError) refuseVideo()
+            throw error
+        },
+    )
+    if (!Number.isFinite(durationMs)) refuseVideo()
+    if (isTooLong(durationMs)) throw new ApiError(mediaErrors.video_too_long)
+    return Math.round(durationMs)
 }
 
 /** Checks an upload's content, and removes what must not be served. */
@@ -22,11 +39,12 @@ export async function prepareFile(
     if (kind === "image") {
         return prepareImage(await readAt(file, 0, bytes), purpose)
     }
-    await requireWholePdf(spooled)
+    if (kind === "pdf") await requireWholePdf(spooled)
     return {
         kind,
         format,
         bytes,
+        durationMs: kind === "video" ? await cleanVideo(spooled) : undefined,
         content: () => file.createReadStream({ start: 0 }),
     }
 }

@@ -25,6 +25,7 @@ export interface Spooled extends FileType {
 }
 
 const IMAGE: FileType = { kind: "image", format: "jpg" }
+const MP4: FileType = { kind: "video", format: "mp4" }
 const TYPES: Record<string, FileType> = {
     jpg: IMAGE,
     png: IMAGE,
@@ -32,6 +33,10 @@ const TYPES: Record<string, FileType> = {
     webp: IMAGE,
     gif: IMAGE,
     avif: IMAGE,
+    mp4: MP4,
+    m4v: MP4,
+    mov: { kind: "video", format: "mov" },
+    webm: { kind: "video", format: "webm" },
     pdf: { kind: "pdf", format: "pdf" },
 }
 const HEAD_BYTES = 4100
