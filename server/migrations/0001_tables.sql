@@ -172,6 +172,44 @@ CREATE TABLE "installation" (
 	"is_seeded" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "chosen_cities" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"place_id" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "follows" (
+	"follower_id" uuid NOT NULL,
+	"professional_id" uuid NOT NULL,
+	CONSTRAINT "follows_follower_id_professional_id_pk" PRIMARY KEY("follower_id","professional_id")
+);
+--> statement-breakpoint
+CREATE TABLE "post_impressions" (
+	"author_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"post_id" uuid NOT NULL,
+	"viewer_id" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "post_impressions_author_id_day_post_id_viewer_id_pk" PRIMARY KEY("author_id","day","post_id","viewer_id")
+);
+--> statement-breakpoint
+CREATE TABLE "posts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"author_id" uuid NOT NULL,
+	"area" text NOT NULL,
+	"surface" text NOT NULL,
+	"type" text NOT NULL,
+	"text" text,
+	"caption" text,
+	"media_url" text,
+	"poster_url" text,
+	"aspect_ratio" real,
+	"bytes" integer,
+	"duration_ms" integer,
+	"views" integer DEFAULT 0 NOT NULL,
+	"removed" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "profiles" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"profession" text NOT NULL,
@@ -211,6 +249,14 @@ CREATE TABLE "search_slots" (
 	CONSTRAINT "search_slots_version_unique" UNIQUE("version")
 );
 --> statement-breakpoint
+CREATE TABLE "profile_views" (
+	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "profile_views_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"professional_id" uuid NOT NULL,
+	"day" date NOT NULL,
+	"viewer_id" uuid,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -227,6 +273,10 @@ ALTER TABLE "device_tokens" ADD CONSTRAINT "device_tokens_user_id_users_id_fk" F
 ALTER TABLE "notice_mails" ADD CONSTRAINT "notice_mails_notification_id_notifications_id_fk" FOREIGN KEY ("notification_id") REFERENCES "public"."notifications"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chosen_cities" ADD CONSTRAINT "chosen_cities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_users_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_professional_id_users_id_fk" FOREIGN KEY ("professional_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_appointment_id_appointments_id_fk" FOREIGN KEY ("appointment_id") REFERENCES "public"."appointments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_client_id_users_id_fk" FOREIGN KEY ("client_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -252,5 +302,14 @@ CREATE UNIQUE INDEX "notifications_one_per_sender" ON "notifications" USING btre
 CREATE INDEX "notifications_actor_id_index" ON "notifications" USING btree ("actor_id");--> statement-breakpoint
 CREATE INDEX "attempts_reset_at_index" ON "attempts" USING btree ("reset_at");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "follows_professional_id_index" ON "follows" USING btree ("professional_id");--> statement-breakpoint
+CREATE INDEX "post_impressions_viewer_id_post_id_index" ON "post_impressions" USING btree ("viewer_id","post_id");--> statement-breakpoint
+CREATE INDEX "post_impressions_day_index" ON "post_impressions" USING btree ("day");--> statement-breakpoint
+CREATE INDEX "posts_author_index" ON "posts" USING btree ("author_id","surface","created_at","id","removed");--> statement-breakpoint
+CREATE INDEX "posts_nearby_index" ON "posts" USING btree ("area","created_at","id") WHERE "posts"."surface" = 'feed' and not "posts"."removed";--> statement-breakpoint
+CREATE INDEX "posts_stories_index" ON "posts" USING btree ("created_at") WHERE "posts"."surface" = 'story';--> statement-breakpoint
 CREATE INDEX "reviews_professional_id_created_at_id_index" ON "reviews" USING btree ("professional_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "reviews_client_id_index" ON "reviews" USING btree ("client_id");
+CREATE INDEX "reviews_client_id_index" ON "reviews" USING btree ("client_id");--> statement-breakpoint
+CREATE INDEX "profile_views_professional_id_day_viewer_id_index" ON "profile_views" USING btree ("professional_id","day","viewer_id");--> statement-breakpoint
+CREATE INDEX "profile_views_viewer_id_index" ON "profile_views" USING btree ("viewer_id");--> statement-breakpoint
+CREATE INDEX "profile_views_day_index" ON "profile_views" USING btree ("day");
