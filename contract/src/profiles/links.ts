@@ -4,5 +4,5 @@ export function publicPagePath(slug: string): string {
 
 /** The Profile screen in the web build of the app. */
 export function appProfilePath(userId: string): string {
-    return `/app/professionals/${userId}`
+    return `/app/pro/${userId}`
 }

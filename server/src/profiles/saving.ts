@@ -2,6 +2,7 @@ import type { ProfileInput } from "@avalado/contract/profiles/schemas"
 import { and, eq } from "drizzle-orm"
 import { users } from "../accounts/tables"
 import { updateUser } from "../accounts/users"
+import { attachUpload, releaseUploads } from "../media/attachments"
 import { findMunicipality } from "../places/places"
 import { localDateOf } from "../platform/clock"
 import type { Context } from "../platform/context"
@@ -44,6 +45,19 @@ export async function saveProfile(
             .for("no key update")
         const { isProfessional, role } = found(account)
         const before = isProfessional ? await lockProfile(tx, userId) : null
+        const { photoUrl } = details
+        if (photoUrl !== undefined && photoUrl !== before?.photoUrl) {
+            await releaseUploads(tx, [before?.photoUrl])
+            if (photoUrl !== null) {
+                await attachUpload(tx, {
+                    url: photoUrl,
+                    ownerId: userId,
+                    purpose: "avatar",
+                    field: "photoUrl",
+                    now,
+                })
+            }
+        }
         await updateUser(tx, userId, {
             displayName,
             isProfessional: true,

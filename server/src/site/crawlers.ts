@@ -1,0 +1,37 @@
+import { publicPagePath } from "@avalado/contract/profiles/links"
+import { html } from "hono/html"
+import type { Context } from "../platform/context"
+import { INFO_PATHS, type Markup } from "./layout"
+import { listPublicSlugs, listSitemapStarts } from "./queries"
+
+const SCHEMA = "http://www.sitemaps.org/schemas/sitemap/0.9"
+
+export function robots({ publicUrl }: Context): string {
+    return `User-agent: *\nDisallow: /app/\nSitemap: ${publicUrl}/sitemap.xml\n`
+}
+
+// prettier-ignore
+function urlSet(publicUrl: string, paths: string[]): Markup {
+    const urls = paths.map((path) => html`<url><loc>${publicUrl + path}</loc></url>\n`)
+    return html`<?xml version="1.0" encoding="UTF-8"?>\n<urlset xmlns="${SCHEMA}">\n${urls}</urlset>`
+}
+
+// prettier-ignore
+function sitemapIndex(publicUrl: string, starts: string[]): Markup {
+    const maps = starts.map((slug) => html`<sitemap><loc>${publicUrl}/sitemap.xml?from=${slug}</loc></sitemap>\n`)
+    return html`<?xml version="1.0" encoding="UTF-8"?>\n<sitemapindex xmlns="${SCHEMA}">\n${maps}</sitemapindex>`
+}
+
+/** One sitemap while the profiles fit in it, and then an index of sitemaps. */
+export async function sitemap(
+    { db, publicUrl }: Context,
+    from: string | undefined,
+): Promise<Markup> {
+    if (from === undefined) {
+        const [, ...later] = await listSitemapStarts(db)
+        if (later.length > 0) return sitemapIndex(publicUrl, ["", ...later])
+    }
+    const pages = from ? [] : ["/", ...Object.values(INFO_PATHS)]
+    const slugs = await listPublicSlugs(db, from ?? "")
+    return urlSet(publicUrl, [...pages, ...slugs.map(publicPagePath)])
+}
