@@ -9,7 +9,8 @@ export const profilesRoutes: RouteTable<ProfilesParams> = {
     Profile: {
         path: "pro/:userId",
         load: async () =>
-            (await import("../../screens/UnbuiltScreen")).UnbuiltScreen,
+            (await import("../../screens/profiles/ProfileScreen"))
+                .ProfileScreen,
     },
     ProfileEdit: {
         path: "me/profile",

@@ -1,0 +1,8 @@
+import { Platform, Share } from "react-native"
+
+export async function shareLink(title: string, url: string): Promise<void> {
+    // Android ignores `url`.
+    await Share.share(
+        Platform.OS === "ios" ? { title, url } : { title, message: url },
+    )
+}
