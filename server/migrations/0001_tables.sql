@@ -308,6 +308,10 @@ CREATE INDEX "post_impressions_day_index" ON "post_impressions" USING btree ("da
 CREATE INDEX "posts_author_index" ON "posts" USING btree ("author_id","surface","created_at","id","removed");--> statement-breakpoint
 CREATE INDEX "posts_nearby_index" ON "posts" USING btree ("area","created_at","id") WHERE "posts"."surface" = 'feed' and not "posts"."removed";--> statement-breakpoint
 CREATE INDEX "posts_stories_index" ON "posts" USING btree ("created_at") WHERE "posts"."surface" = 'story';--> statement-breakpoint
+CREATE INDEX "profiles_listed_index" ON "profiles" USING btree ("rating_count","user_id") WHERE "profiles"."public_web_listed" and "profiles"."verified_state" = 'verified';--> statement-breakpoint
+CREATE INDEX "profiles_listed_profession_index" ON "profiles" USING btree ("profession","rating_count","user_id") WHERE "profiles"."public_web_listed" and "profiles"."verified_state" = 'verified';--> statement-breakpoint
+CREATE INDEX "profiles_listed_city_index" ON "profiles" USING btree ("city","profession","rating_count","user_id") WHERE "profiles"."public_web_listed" and "profiles"."verified_state" = 'verified';--> statement-breakpoint
+CREATE INDEX "profiles_listed_slug_index" ON "profiles" USING btree ("slug") WHERE "profiles"."public_web_listed" and "profiles"."verified_state" = 'verified';--> statement-breakpoint
 CREATE INDEX "reviews_professional_id_created_at_id_index" ON "reviews" USING btree ("professional_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "reviews_client_id_index" ON "reviews" USING btree ("client_id");--> statement-breakpoint
 CREATE INDEX "profile_views_professional_id_day_viewer_id_index" ON "profile_views" USING btree ("professional_id","day","viewer_id");--> statement-breakpoint
