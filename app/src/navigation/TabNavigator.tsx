@@ -1,23 +1,14 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs"
-import { type ReactElement, useEffect } from "react"
-import { LazyScreen, loadScreen } from "./LazyScreen"
+import type { ReactElement } from "react"
+import { LazyScreen } from "./LazyScreen"
 import { TAB_NAMES, type TabParams } from "./params"
 import { TabBar } from "./TabBar"
+import { usePreloadedScreens } from "./usePreloadedScreens"
 
 const Tabs = createBottomTabNavigator<TabParams>()
-const PRELOAD_DELAY_MS = 1500
 
 export function TabNavigator(): ReactElement {
-    // A browser that goes offline can only open the screens that it has downloaded.
-    useEffect(() => {
-        const names = [...TAB_NAMES, "Profile", "Post", "ChatThread"] as const
-        const timer = setTimeout(
-            () => void Promise.allSettled(names.map(loadScreen)),
-            PRELOAD_DELAY_MS,
-        )
-        return () => clearTimeout(timer)
-    }, [])
-
+    usePreloadedScreens()
     return (
         <Tabs.Navigator
             tabBar={(props) => <TabBar {...props} />}

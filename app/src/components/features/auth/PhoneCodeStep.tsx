@@ -46,6 +46,7 @@ export function PhoneCodeStep({
             <CodeField
                 {...field}
                 onChange={enter}
+                autoFocus
                 label={t("codeSent", { phone })}
                 hint={isDemo ? t("demo.code", { code: DEMO_CODE }) : undefined}
             />

@@ -1,0 +1,22 @@
+// These ship as ES modules or with JSX.
+const UNCOMPILED =
+    "(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@sentry|@shopify|standard-navigation"
+
+module.exports = {
+    testTimeout: 60_000,
+    projects: ["ios", "android"].map((platform) => ({
+        preset: `jest-expo/${platform}`,
+        displayName: platform,
+        roots: ["<rootDir>/src"],
+        testMatch: ["**/*.test.ts?(x)"],
+        resolver: "react-native-worklets/jest/resolver",
+        setupFilesAfterEnv: ["<rootDir>/src/testing/setup.ts"],
+        moduleNameMapper: {
+            "^@avalado/contract/(.*)$": "<rootDir>/../contract/src/$1",
+        },
+        transformIgnorePatterns: [
+            `/node_modules/(?!${UNCOMPILED})`,
+            "/node_modules/react-native-worklets/plugin/",
+        ],
+    })),
+}

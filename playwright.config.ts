@@ -1,0 +1,22 @@
+import { register } from "node:module"
+import { defineConfig } from "@playwright/test"
+import { LAUNCH_OPTIONS, PHONE } from "./e2e/support/browser"
+
+register("./e2e/support/jsonModules.js", import.meta.url)
+
+export default defineConfig({
+    testDir: "e2e",
+    testMatch: "*.spec.ts",
+    fullyParallel: true,
+    forbidOnly: !!process.env.CI,
+    workers: process.env.CI ? 2 : 1,
+    timeout: 90_000,
+    expect: { timeout: 15_000 },
+    reporter: "list",
+    use: {
+        ...PHONE,
+        launchOptions: LAUNCH_OPTIONS,
+        actionTimeout: 20_000,
+        screenshot: "only-on-failure",
+    },
+})
