@@ -1,3 +1,213 @@
 import { defineTexts } from "../defineTexts"
+import { verificationForms } from "./verificationForms"
+import { verificationReasons } from "./verificationReasons"
 
-export const verification = defineTexts({ es: {}, en: {} })
+export const verification = defineTexts({
+    es: {
+        ...verificationForms.es,
+        ...verificationReasons.es,
+        title: "Verificación",
+        mark: {
+            verified: "Verificado",
+            unverified: "Sin verificar",
+        },
+        kind: {
+            identity: "Identidad",
+            license: "Cédula profesional",
+        },
+        numbered: "Cédula {{number}}",
+        idType: {
+            ine: "INE",
+            passport: "Pasaporte",
+            residence_card: "Tarjeta de residencia",
+            biometric_curp: "CURP biométrica",
+        },
+        page: {
+            front: "Frente",
+            back: "Reverso",
+            selfie: "Selfie",
+        },
+        state: {
+            pending: "En revisión",
+            approved: "Aprobada",
+            rejected: "Rechazada",
+            revoked: "Revocada",
+            withdrawn: "Retirada",
+            replaced: "Reemplazada",
+        },
+        standing: {
+            verified: "Tu perfil está verificado",
+            pending: "Tu verificación está en curso",
+            rejected: "Hay algo que corregir",
+            unverified: "Tu perfil aún no está verificado",
+        },
+        next: {
+            done: "Los clientes ven tus insignias y te encuentran al buscar solo verificados.",
+            both: "Envía tu identificación y tu cédula. Una persona de nuestro equipo revisa las dos.",
+            identity:
+                "Falta tu identificación. La cédula se aprueba después de ella.",
+            license:
+                "Falta una cédula de {{profession}}, la profesión de tu perfil.",
+            wait: "Una persona revisará lo que enviaste. Te avisaremos en cuanto decida.",
+        },
+        card: {
+            notSent: "Sin enviar",
+            identityNeed:
+                "INE, pasaporte, tarjeta de residencia o CURP biométrica",
+            licenseNeed: "El número de tu cédula federal",
+            sendIdentity: "Enviar identificación",
+            addLicense: "Agregar cédula",
+            addAnother: "Agregar otra cédula",
+            renew: "Actualizar identificación",
+            sentOn: "Enviada el {{date}}.",
+            identityNext: "Una persona comparará las fotos con tu perfil.",
+            licenseNext: "Una persona la buscará en el registro nacional.",
+            afterIdentity:
+                "Se buscará en el registro nacional y podrá aprobarse después de tu identidad.",
+            shown: "Su insignia ya aparece en tu perfil.",
+            photosUntil: "Borraremos las fotos el {{date}}.",
+            backs: "Respalda: {{specialty}}.",
+            message: "Mensaje de quien revisó: «{{message}}»",
+            resubmit: "Corregir y reenviar",
+            withdraw: "Retirar",
+        },
+        withdraw: {
+            title: "¿Retirar la solicitud?",
+            identity:
+                "Borraremos las fotos. Podrás enviar otra identificación cuando quieras.",
+            license:
+                "Saldrá de la fila de revisión. Podrás enviarla de nuevo cuando quieras.",
+            done: "Solicitud retirada",
+        },
+        submit: "Enviar a revisión",
+        submitted: "Enviada a revisión",
+        goHome: "Ir al inicio",
+        badge: {
+            section: "Credenciales",
+            identity: "Identidad verificada",
+            license: "Cédula verificada",
+            licenses: "{{total}} cédulas",
+            identityLine: "Identificación oficial",
+            identityChecked:
+                "Una persona de nuestro equipo revisó una identificación oficial vigente y confirmó que corresponde al nombre de este perfil.",
+            licenseChecked:
+                "Una persona de nuestro equipo buscó esta cédula en el Registro Nacional de Profesionistas y confirmó que pertenece a quien mostró la identificación.",
+            checkedOn: "Fecha de revisión",
+            none: "Nuestro equipo aún no ha confirmado la identidad ni la cédula de esta persona.",
+            noLicense:
+                "Nuestro equipo aún no ha confirmado una cédula de {{profession}} para esta persona.",
+            manage: "Ver mi verificación",
+            backed: "Con cédula verificada",
+            declared: "Declaradas por su titular, sin verificar",
+            specialties: "Especialidades",
+        },
+        registry: {
+            copy: "Copiar número",
+            copied: "Número copiado",
+            open: "Abrir el registro",
+        },
+    },
+    en: {
+        ...verificationForms.en,
+        ...verificationReasons.en,
+        title: "Verification",
+        mark: {
+            verified: "Verified",
+            unverified: "Not verified",
+        },
+        kind: {
+            identity: "Identity",
+            license: "Professional license",
+        },
+        numbered: "License {{number}}",
+        idType: {
+            ine: "INE voter card",
+            passport: "Passport",
+            residence_card: "Residence card",
+            biometric_curp: "Biometric CURP",
+        },
+        page: {
+            front: "Front",
+            back: "Back",
+            selfie: "Selfie",
+        },
+        state: {
+            pending: "Under review",
+            approved: "Approved",
+            rejected: "Rejected",
+            revoked: "Revoked",
+            withdrawn: "Withdrawn",
+            replaced: "Replaced",
+        },
+        standing: {
+            verified: "Your profile is verified",
+            pending: "Your verification is under way",
+            rejected: "Something needs correcting",
+            unverified: "Your profile is not verified yet",
+        },
+        next: {
+            done: "Clients see your badges and find you when they search verified only.",
+            both: "Send your ID and your license. A person on our team checks both.",
+            identity:
+                "Your ID is still needed. A license is approved after it.",
+            license:
+                "A license as {{profession}}, the profession on your profile, is still needed.",
+            wait: "A person will check what you sent. We will tell you as soon as they decide.",
+        },
+        card: {
+            notSent: "Not sent",
+            identityNeed: "INE, passport, residence card or biometric CURP",
+            licenseNeed: "The number of your federal license",
+            sendIdentity: "Send ID",
+            addLicense: "Add license",
+            addAnother: "Add another license",
+            renew: "Update ID",
+            sentOn: "Sent on {{date}}.",
+            identityNext: "A person will compare the photos with your profile.",
+            licenseNext: "A person will look it up in the national registry.",
+            afterIdentity:
+                "It will be looked up in the national registry, and can be approved after your identity.",
+            shown: "Its badge is on your profile.",
+            photosUntil: "We will erase the photos on {{date}}.",
+            backs: "Backs: {{specialty}}.",
+            message: "From the reviewer: “{{message}}”",
+            resubmit: "Correct and resend",
+            withdraw: "Withdraw",
+        },
+        withdraw: {
+            title: "Withdraw this request?",
+            identity:
+                "We will erase the photos. You can send another ID whenever you like.",
+            license:
+                "It will leave the review queue. You can send it again whenever you like.",
+            done: "Request withdrawn",
+        },
+        submit: "Send for review",
+        submitted: "Sent for review",
+        goHome: "Go to Home",
+        badge: {
+            section: "Credentials",
+            identity: "Identity verified",
+            license: "License verified",
+            licenses: "{{total}} licenses",
+            identityLine: "Official ID",
+            identityChecked:
+                "A person on our team examined a valid official ID and confirmed that it belongs to the name on this profile.",
+            licenseChecked:
+                "A person on our team looked this license up in the National Registry of Professionals and confirmed that it belongs to the holder of the ID.",
+            checkedOn: "Checked on",
+            none: "Our team has not yet confirmed this person’s identity or license.",
+            noLicense:
+                "Our team has not yet confirmed a license as {{profession}} for this person.",
+            manage: "See my verification",
+            backed: "Backed by a verified license",
+            declared: "Self-declared, not verified",
+            specialties: "Specialties",
+        },
+        registry: {
+            copy: "Copy number",
+            copied: "Number copied",
+            open: "Open the registry",
+        },
+    },
+})
