@@ -1,0 +1,27 @@
+import { Directory, File, Paths } from "expo-file-system"
+
+function folder(): Directory {
+    return new Directory(Paths.document, "drafts")
+}
+
+/** Files that outlast a restart. Only keys are saved elsewhere: iOS moves the folder at each update. */
+export const fileVault = {
+    /** Takes the file over, leaving no copy in the picker's cache, and gives its new URI. */
+    async put(key: string, uri: string): Promise<string> {
+        folder().create({ idempotent: true })
+        const kept = new File(folder(), key)
+        await new File(uri).move(kept)
+        return kept.uri
+    },
+    async find(key: string): Promise<string | undefined> {
+        const kept = new File(folder(), key)
+        return kept.exists ? kept.uri : undefined
+    },
+    async remove(key: string): Promise<void> {
+        const kept = new File(folder(), key)
+        if (kept.exists) kept.delete()
+    },
+    async clear(): Promise<void> {
+        if (folder().exists) folder().delete()
+    },
+}
