@@ -11,6 +11,6 @@ export const searchRoutes: RouteTable<SearchParams> = {
         path: "search",
         parse: { verified: (text) => text === "true" },
         load: async () =>
-            (await import("../../screens/UnbuiltScreen")).UnbuiltScreen,
+            (await import("../../screens/search/SearchScreen")).SearchScreen,
     },
 }

@@ -1,0 +1,69 @@
+import { LONGEST_QUERY } from "@avalado/contract/places/schemas"
+import { useCallback, useEffect } from "react"
+import { useParams, useSetParams } from "../../navigation/navigate"
+import type { SearchParams } from "../../navigation/routes/search"
+import { type SearchFilters, useSearchStore } from "../../store/searchStore"
+
+export type Criteria = SearchFilters & { q: string }
+type LinkParams = NonNullable<SearchParams["Search"]>
+
+function fromLink({ q = "", city, verified, sort }: LinkParams): Criteria {
+    return {
+        q: String(q).slice(0, LONGEST_QUERY),
+        city: city || undefined,
+        verified: verified === true,
+        sort: sort === "rating" ? sort : "relevance",
+    }
+}
+
+/** Defaults stay out of the link. */
+function toLink({ q, city, verified, sort }: Criteria): LinkParams {
+    return {
+        q: q || undefined,
+        city,
+        verified: verified || undefined,
+        sort: sort === "relevance" ? undefined : sort,
+    }
+}
+
+/**
+ * The search lives in the screen's link. A link that names one is taken as it
+ * is; a bare one starts from the filters that this person used last.
+ */
+export function useSearchLink(): [
+    Criteria,
+    (changes: Partial<Criteria>) => void,
+] {
+    const params = useParams<"Search">() ?? {}
+    const setParams = useSetParams<"Search">()
+    const remembered = useSearchStore((store) => store.filters)
+    const isBare = [params.q, params.city, params.verified, params.sort].every(
+        (value) => value === undefined,
+    )
+    const { q, city, verified, sort } = isBare
+        ? { q: "", ...remembered }
+        : fromLink(params)
+
+    const change = useCallback(
+        (changes: Partial<Criteria>) => {
+            const { q: text, ...filters } = {
+                q,
+                city,
+                verified,
+                sort,
+                ...changes,
+            }
+            setParams(toLink({ q: text, ...filters }))
+            useSearchStore.setState({ filters })
+        },
+        [q, city, verified, sort, setParams],
+    )
+
+    const isMissingFromLink =
+        isBare && (!!city || verified || sort !== "relevance")
+    useEffect(() => {
+        if (isMissingFromLink) change({})
+    }, [isMissingFromLink, change])
+
+    return [{ q, city, verified, sort }, change]
+}
