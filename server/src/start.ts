@@ -1,5 +1,6 @@
 import { type App, buildApp } from "./app"
 import type { Context } from "./platform/context"
+import { watchRequests } from "./platform/http/drain"
 import { everyMinute } from "./platform/sweeps"
 
 export interface RunningServer extends App {
@@ -15,6 +16,7 @@ export async function startServer(
 ): Promise<RunningServer> {
     const { PORT: port, HOST: host } = context.settings
     const app = await buildApp(context)
+    const drain = watchRequests(app.http.server)
     const url = await app.http.listen({ port, host })
     context.publicUrl ||= url
     const stopSweeps = hasSweeps ? everyMinute(app.sweep) : undefined
@@ -23,7 +25,7 @@ export async function startServer(
         context,
         url,
         async stop() {
-            await Promise.all([app.http.close(), stopSweeps?.()])
+            await Promise.all([app.http.close(), drain(), stopSweeps?.()])
             await context.database.close()
         },
     }

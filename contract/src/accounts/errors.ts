@@ -36,6 +36,11 @@ export const accountErrors = defineErrors({
         es: "El acceso con teléfono no está disponible.",
         en: "Signing in by phone is not available.",
     },
+    sms_cap_reached: {
+        status: 429,
+        es: "Por hoy no podemos enviar más códigos. Entra con tu correo o inténtalo mañana.",
+        en: "We cannot send more codes today. Sign in with your email or try tomorrow.",
+    },
     email_taken: {
         status: 409,
         es: "Ya existe una cuenta con este correo.",

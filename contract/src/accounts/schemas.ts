@@ -64,6 +64,8 @@ export const registrationInput = z.object({
 export const loginInput = z.object({
     email: emailInput,
     password: passwordInput.min(1),
+    /** From a staff member's authenticator app. */
+    code: codeInput.optional(),
 })
 
 export const termsInput = z.object({

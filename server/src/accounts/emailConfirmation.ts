@@ -1,9 +1,18 @@
 import { recoveryErrors } from "@avalado/contract/accounts/recovery"
+import { type AttemptLimit, withAttempt } from "../platform/attempts"
+import { HOUR_MS } from "../platform/clock"
 import type { Context } from "../platform/context"
 import type { Db } from "../platform/database/types"
 import { ApiError } from "../platform/errors"
+import { CONFIRMATION_LINK, mailLink, readLink } from "./mailedLinks"
 import type { UserRow } from "./tables"
-import { readUser } from "./users"
+import { readUser, updateUser } from "./users"
+
+const RESEND_LIMIT: AttemptLimit = {
+    name: "confirm",
+    most: 5,
+    windowMs: HOUR_MS,
+}
 
 function asksForConfirmation({ settings, mail }: Context): boolean {
     return settings.mode === "real" && mail !== null
@@ -27,4 +36,35 @@ export async function requireConfirmedEmail(
     if (mustConfirmEmail(context, await readUser(db, userId))) {
         throw new ApiError(recoveryErrors.email_unconfirmed)
     }
+}
+
+/** Registration does not wait for the mail server; the person can ask again. */
+export function welcomeByMail(context: Context, user: UserRow): void {
+    if (!mustConfirmEmail(context, user)) return
+    mailLink(context, CONFIRMATION_LINK, user).catch((err: unknown) =>
+        context.log.error({ err }, "confirmation not sent"),
+    )
+}
+
+export async function resendConfirmation(
+    context: Context,
+    userId: string,
+): Promise<void> {
+    const user = await readUser(context.db, userId)
+    if (!mustConfirmEmail(context, user)) return
+    await withAttempt(context, RESEND_LIMIT, userId, () =>
+        mailLink(context, CONFIRMATION_LINK, user),
+    )
+}
+
+export async function confirmEmail(
+    context: Context,
+    token: string,
+): Promise<void> {
+    await context.db.transaction(async (tx) => {
+        const user = await readLink(tx, context, CONFIRMATION_LINK, token)
+        await updateUser(tx, user.id, {
+            emailConfirmedAt: user.emailConfirmedAt ?? context.clock.now(),
+        })
+    })
 }

@@ -1,13 +1,22 @@
 import { blockApi } from "@avalado/contract/accounts/blocks"
 import { accountApi } from "@avalado/contract/accounts/endpoints"
+import { recoveryApi } from "@avalado/contract/accounts/recovery"
+import { secondFactorApi } from "@avalado/contract/accounts/secondFactor"
 import type { Context } from "../platform/context"
 import type { Feature } from "../platform/feature"
 import type { Api } from "../platform/http/api"
 import { languageOf } from "../platform/http/language"
 import { block, listBlocked, unblock } from "./blocks"
+import {
+    confirmEmail,
+    mustConfirmEmail,
+    resendConfirmation,
+} from "./emailConfirmation"
 import { readLegalDocument } from "./legal"
-import { logIn, register } from "./passwords"
+import { requestReset, resetPassword } from "./passwordReset"
+import { checkPassword, logIn, register } from "./passwords"
 import { sendCode, sweepPhoneCodes, verifyCode } from "./phoneCodes"
+import { beginEnrolment, removeSecondFactor } from "./secondFactor"
 import { endSession, refreshSession, sweepSessions } from "./sessions"
 import { acceptTerms } from "./terms"
 import { readUser, toUser, updateUser } from "./users"
@@ -46,6 +55,28 @@ function addSignInRoutes({ route }: Api, context: Context): void {
     )
 }
 
+function addRecoveryRoutes({ route }: Api, context: Context): void {
+    route(secondFactorApi.enrol, async ({ body }) =>
+        beginEnrolment(context, await checkPassword(context, body)),
+    )
+    route(recoveryApi.requestReset, ({ body }) =>
+        requestReset(context, body.email),
+    )
+    route(recoveryApi.resetPassword, ({ body }) => resetPassword(context, body))
+    route(recoveryApi.emailState, async ({ caller }) => ({
+        mustConfirm: mustConfirmEmail(
+            context,
+            await readUser(context.db, caller.id),
+        ),
+    }))
+    route(recoveryApi.resendConfirmation, ({ caller }) =>
+        resendConfirmation(context, caller.id),
+    )
+    route(recoveryApi.confirmEmail, ({ body }) =>
+        confirmEmail(context, body.token),
+    )
+}
+
 function addAccountRoutes({ route }: Api, context: Context): void {
     route(accountApi.me, async ({ caller }) =>
         toUser(await readUser(context.db, caller.id)),
@@ -70,7 +101,11 @@ function addAccountRoutes({ route }: Api, context: Context): void {
 export const accountsFeature: Feature = {
     setUp(api, context) {
         addSignInRoutes(api, context)
+        addRecoveryRoutes(api, context)
         addAccountRoutes(api, context)
+        context.hooks.add({
+            accountErased: (tx, { userId }) => removeSecondFactor(tx, userId),
+        })
     },
     sweeps: { sweepSessions, sweepPhoneCodes },
 }

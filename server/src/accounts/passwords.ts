@@ -1,8 +1,8 @@
+import { randomUUID } from "node:crypto"
 import { accountErrors } from "@avalado/contract/accounts/errors"
 import type { Session } from "@avalado/contract/accounts/schemas"
 import type { Language } from "@avalado/contract/core/language"
 import { hash, verify } from "@node-rs/argon2"
-import { eq } from "drizzle-orm"
 import {
     type AttemptLimit,
     forgetAttempts,
@@ -12,8 +12,12 @@ import { MINUTE_MS } from "../platform/clock"
 import type { Context } from "../platform/context"
 import { newId } from "../platform/database/columns"
 import { ApiError } from "../platform/errors"
+import { requireActive } from "./authenticate"
+import { welcomeByMail } from "./emailConfirmation"
+import { requireSecondFactor } from "./secondFactor"
 import { openSession } from "./sessions"
-import { users } from "./tables"
+import { type UserRow, users } from "./tables"
+import { findUserByEmail } from "./users"
 
 interface EmailAndPassword {
     email: string
@@ -51,21 +55,36 @@ export async function register(
         const taken = accountErrors.email_taken
         throw new ApiError(taken, { email: taken })
     }
+    welcomeByMail(context, user)
     return openSession(context, user)
+}
+
+let decoyHash: Promise<string> | undefined
+
+/** Spends an attempt. An unknown email takes as long as a wrong password. */
+export async function checkPassword(
+    context: Context,
+    { email, password }: EmailAndPassword,
+): Promise<UserRow> {
+    await spendAttempt(context, LOGIN_LIMIT, email)
+    const decoy = await (decoyHash ??= hashPassword(randomUUID()))
+    const user = await findUserByEmail(context.db, email)
+    const isRight = await verify(user?.passwordHash ?? decoy, password)
+    if (!user || !isRight) throw new ApiError(accountErrors.wrong_password)
+    requireActive(user.status)
+    return user
+}
+
+export function unlockLogin(context: Context, email: string): Promise<void> {
+    return forgetAttempts(context, LOGIN_LIMIT, email)
 }
 
 export async function logIn(
     context: Context,
-    { email, password }: EmailAndPassword,
+    typed: EmailAndPassword & { code?: string },
 ): Promise<Session> {
-    await spendAttempt(context, LOGIN_LIMIT, email)
-    const [user] = await context.db
-        .select()
-        .from(users)
-        .where(eq(users.email, email))
-    if (!user?.passwordHash || !(await verify(user.passwordHash, password))) {
-        throw new ApiError(accountErrors.wrong_password)
-    }
-    await forgetAttempts(context, LOGIN_LIMIT, email)
+    const user = await checkPassword(context, typed)
+    await requireSecondFactor(context, user, typed.code)
+    await unlockLogin(context, typed.email)
     return openSession(context, user)
 }

@@ -5,19 +5,29 @@ import {
     DEMO_CODE,
     type Session,
 } from "@avalado/contract/accounts/schemas"
+import { secondFactorErrors } from "@avalado/contract/accounts/secondFactor"
 import type { Language } from "@avalado/contract/core/language"
 import { and, eq, gt, lte } from "drizzle-orm"
 import {
     type AttemptLimit,
+    countAttempts,
     forgetAttempts,
     spendAttempt,
+    withAttempt,
 } from "../platform/attempts"
-import { HOUR_MS, MINUTE_MS, shifted } from "../platform/clock"
+import {
+    DAY_MS,
+    HOUR_MS,
+    localDateOf,
+    MINUTE_MS,
+    shifted,
+} from "../platform/clock"
 import type { Context } from "../platform/context"
 import { newId } from "../platform/database/columns"
 import { only } from "../platform/database/queries"
 import { ApiError } from "../platform/errors"
 import { normalizePhone } from "./phoneNumbers"
+import { needsSecondFactor } from "./secondFactor"
 import { openSession } from "./sessions"
 import { phoneCodes, users } from "./tables"
 
@@ -36,15 +46,35 @@ function newCode({ settings }: Context): string {
     return String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, "0")
 }
 
+/** Bounds the operator's bill. A send that fails may still be billed, so it counts. */
+async function spendFromDailyCap(context: Context): Promise<void> {
+    const { mode, SMS_DAILY_CAP: most } = context.settings
+    if (mode === "demo") return
+    const cap = { name: "sms", most, windowMs: DAY_MS }
+    const today = localDateOf(context.clock.now())
+    const count = await countAttempts(context, cap, today, 1)
+    if (count === most) context.log.warn("the daily SMS cap is reached")
+    if (count > most) throw new ApiError(accountErrors.sms_cap_reached)
+}
+
 export async function sendCode(
     context: Context,
     typedPhone: string,
     language: Language,
 ): Promise<void> {
-    if (!context.sms) throw new ApiError(accountErrors.phone_sign_in_off)
+    const { sms } = context
+    if (!sms) throw new ApiError(accountErrors.phone_sign_in_off)
     const phone = normalizePhone(typedPhone)
-    await spendAttempt(context, SEND_LIMIT, phone)
     const code = newCode(context)
+    const text = {
+        es: `Tu código de Avalado es ${code}. No lo compartas.`,
+        en: `Your Avalado code is ${code}. Do not share it.`,
+    }
+    // A failed send costs the person neither an attempt nor their earlier code.
+    await withAttempt(context, SEND_LIMIT, phone, async () => {
+        await spendFromDailyCap(context)
+        await sms.send({ to: phone, text: text[language] })
+    })
     const fresh = {
         codeHash: hashOf(context, phone + code),
         expiresAt: shifted(context.clock.now(), CODE_LIFE_MS),
@@ -53,11 +83,6 @@ export async function sendCode(
         .insert(phoneCodes)
         .values({ phoneHash: hashOf(context, phone), ...fresh })
         .onConflictDoUpdate({ target: phoneCodes.phoneHash, set: fresh })
-    const text = {
-        es: `Tu código de Avalado es ${code}. No lo compartas.`,
-        en: `Your Avalado code is ${code}. Do not share it.`,
-    }
-    await context.sms.send({ to: phone, text: text[language] })
 }
 
 export async function verifyCode(
@@ -84,12 +109,16 @@ export async function verifyCode(
         throw new ApiError(wrong, { code: wrong })
     }
     await forgetAttempts(context, GUESS_LIMIT, phone)
-    const user = await db
+    const rows = await db
         .insert(users)
         .values({ id: newId(), phone, language, createdAt: clock.now() })
         .onConflictDoUpdate({ target: users.phone, set: { phone } })
         .returning()
-    return openSession(context, only(user))
+    const user = only(rows)
+    if (needsSecondFactor(context, user)) {
+        throw new ApiError(secondFactorErrors.staff_use_email)
+    }
+    return openSession(context, user)
 }
 
 export async function sweepPhoneCodes({ db, clock }: Context): Promise<void> {

@@ -1,3 +1,4 @@
+import { accountErrors } from "@avalado/contract/accounts/errors"
 import type { Session } from "@avalado/contract/accounts/schemas"
 import { commonErrors } from "@avalado/contract/core/errors"
 import { and, between, eq, lte } from "drizzle-orm"
@@ -8,7 +9,7 @@ import { newId } from "../platform/database/columns"
 import type { Db } from "../platform/database/types"
 import { ApiError } from "../platform/errors"
 import { requireActive } from "./authenticate"
-import { sessions, type UserRow } from "./tables"
+import { sessions, type UserRow, users } from "./tables"
 import { accessTokens, refreshTokens } from "./tokens"
 import { readUser, toUser } from "./users"
 
@@ -50,7 +51,18 @@ export async function openSession(
     requireActive(user.status)
     const id = newId()
     const expiresAt = shifted(context.clock.now(), SESSION_LIFE_MS)
-    await context.db.insert(sessions).values({ id, userId: user.id, expiresAt })
+    await context.db.transaction(async (tx) => {
+        // A reset or a promotion ends all sessions. One being opened must not slip past.
+        const [current] = await tx
+            .select({ passwordHash: users.passwordHash })
+            .from(users)
+            .where(eq(users.id, user.id))
+            .for("share")
+        if (current?.passwordHash !== user.passwordHash) {
+            throw new ApiError(accountErrors.wrong_password)
+        }
+        await tx.insert(sessions).values({ id, userId: user.id, expiresAt })
+    })
     return issueTokens(context, user, id, 0)
 }
 
@@ -92,6 +104,11 @@ export async function endSession(db: Db, id: string): Promise<void> {
         .where(eq(sessions.id, id))
         .returning()
     if (ended) await publish(db, accessChanged, { userId: ended.userId })
+}
+
+export async function endAllSessions(db: Db, userId: string): Promise<void> {
+    await db.delete(sessions).where(eq(sessions.userId, userId))
+    await publish(db, accessChanged, { userId })
 }
 
 export async function sweepSessions({ db, clock }: Context): Promise<void> {

@@ -61,6 +61,17 @@ export const sessions = pgTable(
     (table) => [index().on(table.userId), index().on(table.expiresAt)],
 )
 
+/** A staff member's authenticator. */
+export const secondFactors = pgTable("second_factors", {
+    userId: uuid()
+        .primaryKey()
+        .references(() => users.id, { onDelete: "cascade" }),
+    /** Gives the key only together with the server's secret. */
+    seed: uuid().notNull(),
+    /** The time step of the last accepted code; null until enrolment ends. */
+    lastStep: integer(),
+})
+
 export const phoneCodes = pgTable("phone_codes", {
     /** Both are keyed hashes. */
     phoneHash: text().primaryKey(),

@@ -27,6 +27,14 @@ export async function readUser(db: Db, id: string): Promise<UserRow> {
     return found(row)
 }
 
+export async function findUserByEmail(
+    db: Db,
+    email: string,
+): Promise<UserRow | undefined> {
+    const [row] = await db.select().from(users).where(eq(users.email, email))
+    return row
+}
+
 export async function updateUser(
     db: Db,
     id: string,

@@ -4,8 +4,6 @@ import { OperatorError } from "../platform/errors"
 import type { Settings } from "../platform/settings"
 import type { RunningServer } from "../start"
 
-const STOP_WITHIN_MS = 20_000
-
 /** Fails before the slow part of starting, and before anything is written. */
 export async function requireFreePort({ HOST, PORT }: Settings): Promise<void> {
     const probe = createServer((socket) => socket.destroy()).listen(PORT, HOST)
@@ -28,10 +26,6 @@ export function stopOnSignal(server: RunningServer): void {
     async function stop(): Promise<void> {
         if (isStopping) return
         isStopping = true
-        setTimeout(
-            () => server.http.server.closeAllConnections(),
-            STOP_WITHIN_MS,
-        )
         await server.stop()
         process.exit(0)
     }

@@ -19,29 +19,60 @@ function keyOf(context: Context, limit: AttemptLimit, subject: string): string {
         .digest("base64url")
 }
 
-/** Counts one attempt across all instances. Call it outside any transaction. */
-export async function spendAttempt(
+/** Adds to a count that all instances share, and returns its total in this window. */
+export async function countAttempts(
     context: Context,
     limit: AttemptLimit,
     subject: string,
-): Promise<void> {
+    added: number,
+): Promise<number> {
     const now = context.clock.now()
     const resetAt = shifted(now, limit.windowMs)
     const isOver = lte(attempts.resetAt, now)
     const { count } = only(
         await context.db
             .insert(attempts)
-            .values({ key: keyOf(context, limit, subject), count: 1, resetAt })
+            .values({
+                key: keyOf(context, limit, subject),
+                count: added,
+                resetAt,
+            })
             .onConflictDoUpdate({
                 target: attempts.key,
                 set: {
-                    count: sql`case when ${isOver} then 1 else ${attempts.count} + 1 end`,
+                    count: sql`case when ${isOver} then 0 else ${attempts.count} end + excluded.count`,
                     resetAt: sql`case when ${isOver} then excluded.reset_at else ${attempts.resetAt} end`,
                 },
             })
             .returning({ count: attempts.count }),
     )
+    return count
+}
+
+/** Counts one attempt across all instances. Call it outside any transaction. */
+export async function spendAttempt(
+    context: Context,
+    limit: AttemptLimit,
+    subject: string,
+): Promise<void> {
+    const count = await countAttempts(context, limit, subject, 1)
     if (count > limit.most) throw new ApiError(commonErrors.too_often)
+}
+
+/** Spends an attempt on the work, and gives it back if the work fails. */
+export async function withAttempt(
+    context: Context,
+    limit: AttemptLimit,
+    subject: string,
+    work: () => Promise<void>,
+): Promise<void> {
+    try {
+        await spendAttempt(context, limit, subject)
+        await work()
+    } catch (error) {
+        await countAttempts(context, limit, subject, -1)
+        throw error
+    }
 }
 
 export async function forgetAttempts(

@@ -1,5 +1,3 @@
-import { mkdirSync } from "node:fs"
-import { join } from "node:path"
 import type { Logger } from "pino"
 import { type Bus, openBus } from "./bus"
 import { type Clock, systemClock } from "./clock"
@@ -8,9 +6,9 @@ import type { Database, Db } from "./database/types"
 import { createHooks, type Hooks } from "./hooks"
 import { createLog } from "./log"
 import { createMessengers, type Messengers } from "./messengers"
-import { type KeyFor, loadKeys } from "./secrets"
+import type { KeyFor } from "./secrets"
 import type { Settings } from "./settings"
-import { openFolderStorage } from "./storage/folder"
+import { openStorage } from "./storage/open"
 import type { Storage } from "./storage/types"
 
 /** Everything that a feature needs from outside itself. */
@@ -32,12 +30,10 @@ export async function openContext(
     settings: Settings,
     clock: Clock = systemClock,
 ): Promise<Context> {
-    mkdirSync(settings.DATA_DIR, { recursive: true, mode: 0o700 })
     const log = createLog(settings)
-    const keyFor = loadKeys(settings)
     const database = await openDatabase(settings, log)
     try {
-        await claimDatabase(database.db, settings.mode, keyFor)
+        const keyFor = await claimDatabase(database.db, settings)
         return {
             ...createMessengers(settings, log),
             settings,
@@ -45,7 +41,7 @@ export async function openContext(
             log,
             database,
             db: database.db,
-            storage: await openFolderStorage(join(settings.DATA_DIR, "files")),
+            storage: await openStorage(settings),
             bus: await openBus(database, log),
             hooks: createHooks(),
             keyFor,

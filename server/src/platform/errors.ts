@@ -14,6 +14,9 @@ export class ApiError extends Error {
 /** A problem that stops a command, told to the operator in one line. */
 export class OperatorError extends Error {}
 
+/** The mail server, the SMS gateway or the file store failed. The caller gets a 503. */
+export class Outage extends Error {}
+
 export function invalidField(path: string, text: Localized): ApiError {
     return new ApiError(commonErrors.invalid_input, { [path]: text })
 }

@@ -1,10 +1,15 @@
 import { sql } from "drizzle-orm"
 import { sweepAttempts } from "./attempts"
+import type { Context } from "./context"
 import type { Feature } from "./feature"
 import { serveWebApp } from "./http/webApp"
 import { sweepIdempotencyKeys } from "./idempotency"
 
 const PUBLIC = { config: { access: "public" } } as const
+
+async function tidyHourly({ clock, database }: Context): Promise<void> {
+    if (clock.now().getUTCMinutes() === 17) await database.tidy?.()
+}
 
 export const platformFeature: Feature = {
     async setUp({ http }, { db }) {
@@ -15,5 +20,5 @@ export const platformFeature: Feature = {
         http.get("/openapi.json", PUBLIC, () => http.swagger())
         await serveWebApp(http)
     },
-    sweeps: { sweepAttempts, sweepIdempotencyKeys },
+    sweeps: { sweepAttempts, sweepIdempotencyKeys, tidyHourly },
 }

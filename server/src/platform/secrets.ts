@@ -1,23 +1,13 @@
-import { hkdfSync, randomBytes } from "node:crypto"
-import { existsSync, readFileSync, writeFileSync } from "node:fs"
+import { createHash, hkdfSync, randomBytes } from "node:crypto"
+import { existsSync, readFileSync, renameSync, writeFileSync } from "node:fs"
 import { join } from "node:path"
+import { OperatorError } from "./errors"
 import type { Settings } from "./settings"
 
 /** Gives a separate 32-byte key for each purpose, all from one secret. */
 export type KeyFor = (purpose: string) => Buffer
 
-function readOrCreateSecret(folder: string): string {
-    const file = join(folder, "secret")
-    if (!existsSync(file)) {
-        const secret = randomBytes(32).toString("base64url")
-        writeFileSync(file, secret, { mode: 0o600, flag: "wx", flush: true })
-    }
-    return readFileSync(file, "utf8").trim()
-}
-
-export function loadKeys(settings: Settings): KeyFor {
-    const secret =
-        settings.AVALADO_SECRET ?? readOrCreateSecret(settings.DATA_DIR)
+export function keysFrom(secret: string): KeyFor {
     const keys = new Map<string, Buffer>()
     return (purpose) => {
         let key = keys.get(purpose)
@@ -27,4 +17,44 @@ export function loadKeys(settings: Settings): KeyFor {
         }
         return key
     }
+}
+
+/** Tells two secrets apart without revealing either. */
+export function printOf(secret: string): string {
+    return createHash("sha256")
+        .update(keysFrom(secret)("fingerprint"))
+        .digest("hex")
+}
+
+export function newSecret(): string {
+    return randomBytes(32).toString("base64url")
+}
+
+const fileOf = ({ DATA_DIR }: Settings): string => join(DATA_DIR, "secret")
+
+function readSecret(settings: Settings): string | undefined {
+    const file = fileOf(settings)
+    return (
+        settings.AVALADO_SECRET?.trim() ??
+        (existsSync(file) ? readFileSync(file, "utf8").trim() : undefined)
+    )
+}
+
+export function readOrCreateSecret(settings: Settings): string {
+    const given = readSecret(settings)
+    if (given) return given
+    const secret = newSecret()
+    const draft = `${fileOf(settings)}.new`
+    writeFileSync(draft, secret, { mode: 0o600, flush: true })
+    renameSync(draft, fileOf(settings))
+    return secret
+}
+
+/** With any other secret the ID photos could never be read again. */
+export function requireSecret(settings: Settings, print: string): string {
+    const secret = readSecret(settings)
+    if (secret && printOf(secret) === print) return secret
+    throw new OperatorError(
+        `This data was made with another secret. Set AVALADO_SECRET to it, or copy the original "secret" file into ${settings.DATA_DIR}.`,
+    )
 }

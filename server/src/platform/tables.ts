@@ -15,6 +15,8 @@ export const installation = pgTable("installation", {
     id: boolean().primaryKey().default(true),
     mode: text().$type<Mode>().notNull(),
     secretPrint: text().notNull(),
+    /** A demo has nothing to keep from its own database, and so needs no setting. */
+    demoSecret: text(),
     isSeeded: boolean().notNull().default(false),
 })
 

@@ -1,3 +1,5 @@
+import { Outage } from "../errors"
+
 type DriverError = Error & { code?: string; constraint?: string }
 
 /** Drizzle wraps the driver's error, which holds the SQLSTATE. */
@@ -16,10 +18,11 @@ export function violates(error: unknown, constraint: string): boolean {
 const OUTAGE_CODE =
     /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|ENOSPC|08|40|53|57)/
 const OUTAGE_MESSAGE =
-    /^(Connection terminated|timeout exceeded|Client has encountered a connection error)/
+    /^(Connection terminated|timeout exceeded|timeout expired|Client has encountered a connection error|Client was closed)/
 
 /** True when the same request may succeed later. */
 export function isOutage(error: Error): boolean {
+    if (error instanceof Outage) return true
     const { code, message } = rootCauseOf(error)
     return OUTAGE_CODE.test(String(code)) || OUTAGE_MESSAGE.test(message)
 }

@@ -1,45 +1,78 @@
-import { createHash } from "node:crypto"
+import { mkdirSync } from "node:fs"
+import { sql } from "drizzle-orm"
+import { readMigrationFiles } from "drizzle-orm/migrator"
 import type { Logger } from "pino"
 import { OperatorError } from "../errors"
-import type { KeyFor } from "../secrets"
-import type { Mode, Settings } from "../settings"
+import { MIGRATIONS_FOLDER } from "../paths"
+import {
+    type KeyFor,
+    keysFrom,
+    newSecret,
+    printOf,
+    readOrCreateSecret,
+    requireSecret,
+} from "../secrets"
+import type { Settings } from "../settings"
 import { installation } from "../tables"
 import { openEmbedded } from "./embedded"
 import { openPostgres } from "./postgres"
-import { only } from "./queries"
+import { lockName, rowsOf } from "./queries"
 import type { Database, Db } from "./types"
 
-export function openDatabase(
+/** Names this release's tables, by the hashes of its migrations. */
+export function schemaOfRelease(): string[] {
+    return readMigrationFiles({ migrationsFolder: MIGRATIONS_FOLDER }).map(
+        ({ hash }) => hash,
+    )
+}
+
+async function hasSchemaOfRelease(db: Db): Promise<boolean> {
+    const applied = await rowsOf<{ hash: string }>(
+        db,
+        sql`select hash from drizzle.__drizzle_migrations order by id`,
+    )
+    return applied.map(({ hash }) => hash).join() === schemaOfRelease().join()
+}
+
+/** Migrates it, and refuses one that a later release has migrated further. */
+export async function openDatabase(
     settings: Settings,
     log: Logger,
 ): Promise<Database> {
-    return settings.DATABASE_URL
+    mkdirSync(settings.DATA_DIR, { recursive: true, mode: 0o700 })
+    const database = await (settings.DATABASE_URL
         ? openPostgres(settings.DATABASE_URL, log)
-        : openEmbedded(settings.DATA_DIR)
+        : openEmbedded(settings.DATA_DIR))
+    if (await hasSchemaOfRelease(database.db)) return database
+    await database.close()
+    throw new OperatorError(
+        settings.mode === "demo"
+            ? `This demo's data comes from another release. Remove ${settings.DATABASE_URL ? "its database" : settings.DATA_DIR} to start afresh.`
+            : "Another release has migrated this database. Run that release, or restore a backup made with this one.",
+    )
 }
 
 /** Marks a new database, and refuses one of the other mode or another secret. */
-export async function claimDatabase(
-    db: Db,
-    mode: Mode,
-    keyFor: KeyFor,
-): Promise<void> {
-    const secretPrint = createHash("sha256")
-        .update(keyFor("fingerprint"))
-        .digest("hex")
-    await db
-        .insert(installation)
-        .values({ mode, secretPrint })
-        .onConflictDoNothing()
-    const marked = only(await db.select().from(installation))
-    if (marked.mode !== mode) {
-        throw new OperatorError(
-            `This database holds ${marked.mode} data and cannot be opened in ${mode} mode.`,
+export function claimDatabase(db: Db, settings: Settings): Promise<KeyFor> {
+    const { mode } = settings
+    return db.transaction(async (tx) => {
+        await lockName(tx, "installation")
+        const [marked] = await tx.select().from(installation)
+        if (!marked) {
+            const demoSecret = mode === "demo" ? newSecret() : null
+            const secret = demoSecret ?? readOrCreateSecret(settings)
+            await tx
+                .insert(installation)
+                .values({ mode, secretPrint: printOf(secret), demoSecret })
+            return keysFrom(secret)
+        }
+        if (marked.mode !== mode) {
+            throw new OperatorError(
+                `This database holds ${marked.mode} data and cannot be opened in ${mode} mode.`,
+            )
+        }
+        return keysFrom(
+            marked.demoSecret ?? requireSecret(settings, marked.secretPrint),
         )
-    }
-    if (marked.secretPrint !== secretPrint) {
-        throw new OperatorError(
-            "This database was created with another secret. Set AVALADO_SECRET to that one.",
-        )
-    }
+    })
 }

@@ -17,5 +17,7 @@ export interface Database {
     listen(channel: string, listener: ChannelListener): Promise<void>
     /** Runs the work unless another instance is running it. */
     exclusively(name: string, work: () => Promise<void>): Promise<void>
+    /** Upkeep, for a database that does not do its own. */
+    tidy?(): Promise<void>
     close(): Promise<void>
 }

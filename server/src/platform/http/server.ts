@@ -2,7 +2,6 @@ import type { Access } from "@avalado/contract/core/endpoint"
 import { commonErrors } from "@avalado/contract/core/errors"
 import { check } from "@avalado/contract/core/issues"
 import helmet from "@fastify/helmet"
-import rateLimit from "@fastify/rate-limit"
 import swagger from "@fastify/swagger"
 import Fastify, {
     type FastifyBaseLogger,
@@ -14,8 +13,10 @@ import {
     serializerCompiler,
 } from "fastify-type-provider-zod"
 import type * as z from "zod"
+import { MINUTE_MS } from "../clock"
 import type { Context } from "../context"
 import { ApiError } from "../errors"
+import { limitAddresses } from "./addressLimit"
 import "./caller"
 import { replyWithError } from "./errorReplies"
 
@@ -78,14 +79,16 @@ function logRequests(http: FastifyInstance): void {
     })
 }
 
-export async function createHttpServer({
-    settings,
-    log,
-}: Context): Promise<{ http: FastifyInstance; routes: DeclaredRoute[] }> {
+export async function createHttpServer(
+    context: Context,
+): Promise<{ http: FastifyInstance; routes: DeclaredRoute[] }> {
+    const { settings, log } = context
     const http = Fastify({
         loggerInstance: log as FastifyBaseLogger,
         logController: new LogController({ disableRequestLogging: true }),
         bodyLimit: BODY_LIMIT_BYTES,
+        // Room for the largest video on a slow line, but not forever.
+        requestTimeout: 30 * MINUTE_MS,
         trustProxy: settings.TRUST_PROXY ?? false,
         frameworkErrors: replyWithError,
     })
@@ -97,18 +100,20 @@ export async function createHttpServer({
     http.setNotFoundHandler(() => {
         throw new ApiError(commonErrors.not_found)
     })
+    const dsn = settings.EXPO_PUBLIC_SENTRY_DSN
+    const sentry = dsn ? [new URL(dsn).origin] : []
     await http.register(helmet, {
         contentSecurityPolicy: {
             directives: {
                 imgSrc: ["'self'", "data:", "blob:"],
                 mediaSrc: ["'self'", "blob:"],
-                connectSrc: ["'self'", "data:", "blob:"],
+                connectSrc: ["'self'", "data:", "blob:", ...sentry],
                 // It would break a server that is reached without TLS.
                 upgradeInsecureRequests: null,
             },
         },
     })
-    await http.register(rateLimit, { max: settings.REQUESTS_PER_MINUTE })
+    await limitAddresses(http, context)
     await http.register(swagger, {
         openapi: {
             openapi: "3.1.0",

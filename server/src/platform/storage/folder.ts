@@ -5,6 +5,13 @@ import type { Storage } from "./types"
 
 const PARTIAL = ".partial"
 
+/** A new name outlives a power cut only once its folder is synced. */
+async function syncFolder(folder: string): Promise<void> {
+    if (process.platform === "win32") return
+    const handle = await open(folder)
+    await handle.sync().finally(() => handle.close())
+}
+
 export async function openFolderStorage(folder: string): Promise<Storage> {
     await mkdir(folder, { recursive: true, mode: 0o700 })
     return {
@@ -15,6 +22,7 @@ export async function openFolderStorage(folder: string): Promise<Storage> {
             try {
                 await writeFile(partial, content, { flush: true })
                 await rename(partial, file)
+                await syncFolder(dirname(file))
             } finally {
                 await rm(partial, { force: true })
             }
