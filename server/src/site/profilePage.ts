@@ -1,3 +1,4 @@
+import { FORMAT_NAMES, type Service } from "@avalado/contract/booking/services"
 import {
     appProfilePath,
     publicPagePath,
@@ -8,6 +9,7 @@ import {
 } from "@avalado/contract/profiles/professions"
 import type { Badge } from "@avalado/contract/verification/badges"
 import { html } from "hono/html"
+import { listServices } from "../booking/services"
 import { findMunicipality } from "../places/places"
 import { HOME_ZONE } from "../platform/clock"
 import type { NamedProfile } from "../profiles/profiles"
@@ -20,6 +22,13 @@ const DATES = {
     es: new Intl.DateTimeFormat("es-MX", LONG_DATE),
     en: new Intl.DateTimeFormat("en-US", LONG_DATE),
 }
+
+const MONEY = { style: "currency", currency: "MXN" } as const
+const PESOS = new Intl.NumberFormat("es-MX", {
+    ...MONEY,
+    maximumFractionDigits: 0,
+})
+const CENTS = new Intl.NumberFormat("es-MX", MONEY)
 
 function section(
     title: string,
@@ -69,12 +78,27 @@ function specialtyTag(
         : html`<li class="tag">${label}</li>`
 }
 
+function serviceRow({ language }: Visit, service: Service): Markup {
+    const { name, durationMin, format, priceMxn } = service
+    const price = (Number.isInteger(priceMxn) ? PESOS : CENTS).format(priceMxn)
+    return html`<li class="row">
+        <div>
+            <b>${name}</b>
+            <p class="muted">
+                ${durationMin} min · ${FORMAT_NAMES[format][language]}
+            </p>
+        </div>
+        <b>${price} MXN</b>
+    </li>`
+}
+
 export async function profilePage(
     visit: Visit,
     profile: NamedProfile,
 ): Promise<SitePage> {
     const { texts, language } = visit
     const { displayName, bio, badges } = profile
+    const services = await listServices(visit.context.db, profile.userId)
     const profession = professionLabel(profile.profession, language)
     const city = findMunicipality(profile.city)!.label
     const summary = `${profession} ${texts.inPlace} ${city}`
@@ -95,7 +119,7 @@ export async function profilePage(
         description: bio || `${summary}. ${texts.promise}`,
         path: publicPagePath(profile.slug),
         imagePath: profile.photoUrl,
-        structuredData: describePerson(visit, profile),
+        structuredData: describePerson(visit, profile, services),
         body: html`<div class="head">
                 ${avatar(profile)}
                 <h1>${displayName}</h1>
@@ -117,6 +141,10 @@ export async function profilePage(
                 </section>`
             }
             ${section(texts.specialties, specialties, "tags", texts.specialtiesNote)}
-            ${section(texts.training, training, "", texts.trainingNote)}`,
+            ${section(texts.training, training, "", texts.trainingNote)}
+            ${section(
+                texts.services,
+                services.map((service) => serviceRow(visit, service)),
+            )}`,
     }
 }

@@ -1,3 +1,4 @@
+import type { Service } from "@avalado/contract/booking/services"
 import { publicPagePath } from "@avalado/contract/profiles/links"
 import {
     professionLabel,
@@ -11,6 +12,7 @@ import type { Visit } from "./layout"
 export function describePerson(
     { context, language, texts }: Visit,
     profile: NamedProfile,
+    services: Service[],
 ): object {
     const city = findMunicipality(profile.city)!
     const licenses = profile.badges.filter(({ kind }) => kind === "license")
@@ -33,6 +35,12 @@ export function describePerson(
             addressRegion: findPlace(city.stateId)?.name,
             addressCountry: "MX",
         },
+        makesOffer: services.map(({ name, priceMxn }) => ({
+            "@type": "Offer",
+            price: priceMxn,
+            priceCurrency: "MXN",
+            itemOffered: { "@type": "Service", name },
+        })),
         hasCredential: licenses.map(({ licenseNumber }) => ({
             "@type": "EducationalOccupationalCredential",
             credentialCategory: "license",

@@ -15,6 +15,7 @@ export const profilesRoutes: RouteTable<ProfilesParams> = {
     ProfileEdit: {
         path: "me/profile",
         load: async () =>
-            (await import("../../screens/UnbuiltScreen")).UnbuiltScreen,
+            (await import("../../screens/profiles/ProfileEditScreen"))
+                .ProfileEditScreen,
     },
 }

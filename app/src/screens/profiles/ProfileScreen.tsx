@@ -16,7 +16,6 @@ import { PostsSection } from "../../components/features/posts/PostsSection"
 import { ProfileSummary } from "../../components/features/profiles/ProfileSummary"
 import { TrainingSection } from "../../components/features/profiles/TrainingSection"
 import { UnverifiedNotice } from "../../components/features/profiles/UnverifiedNotice"
-import { SafetyActions } from "../../components/features/safety/SafetyActions"
 import { BadgesSection } from "../../components/features/verification/BadgesSection"
 import { SpecialtyList } from "../../components/features/verification/SpecialtyList"
 import { SPACE } from "../../config/theme/tokens"
@@ -76,12 +75,6 @@ export function ProfileScreen(): ReactElement {
                 <AvailabilitySection {...slot} />
                 <PostsSection {...slot} />
                 <ReviewsSection {...slot} />
-                {!isOwn && (
-                    <SafetyActions
-                        userId={userId}
-                        displayName={profile.displayName}
-                    />
-                )}
             </Stack>
         </Screen>
     )

@@ -14,6 +14,7 @@ import { RatingStars } from "../../common/RatingStars"
 import { Row } from "../../common/Row"
 import { Tag } from "../../common/Tag"
 import { FollowButton } from "../posts/FollowButton"
+import { SafetyActions } from "../safety/SafetyActions"
 import type { ProfileSlotProps } from "./ProfileSlot"
 
 export function ProfileSummary(props: ProfileSlotProps): ReactElement {
@@ -39,6 +40,11 @@ export function ProfileSummary(props: ProfileSlotProps): ReactElement {
                         icon="share-variant-outline"
                         label={t("share")}
                         onPress={() => shareLink(displayName, shareUrl)}
+                    />
+                    <SafetyActions
+                        userId={userId}
+                        displayName={displayName}
+                        variant="disc"
                     />
                 </>
             }
