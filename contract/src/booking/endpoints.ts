@@ -14,7 +14,7 @@ import {
     slotListSchema,
     slotsQuery,
 } from "./availability"
-import { serviceInput, serviceSchema } from "./services"
+import { catalogSchema, serviceInput, serviceSchema } from "./services"
 import type { AppointmentAction } from "./states"
 
 export const serviceApi = {
@@ -24,7 +24,7 @@ export const serviceApi = {
         summary: "All of a professional's services",
         access: "member",
         params: idParams,
-        response: pageOf(serviceSchema),
+        response: catalogSchema,
     }),
     add: defineEndpoint({
         method: "POST",

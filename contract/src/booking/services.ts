@@ -2,6 +2,8 @@ import * as z from "zod"
 import { lineText } from "../core/fields"
 import { complaint } from "../core/issues"
 import type { Localized } from "../core/language"
+import { pageOf } from "../core/paging"
+import { VERIFIED_STATES } from "../verification/badges"
 import { priceInput } from "./prices"
 
 export const SERVICE_FORMATS = ["in_person", "online", "home_visit"] as const
@@ -49,3 +51,14 @@ export const serviceSchema = serviceTermsSchema.extend({
     active: z.boolean(),
 })
 export type Service = z.infer<typeof serviceSchema>
+
+export const catalogSchema = pageOf(serviceSchema).extend({
+    /** What Booking shows. Reading the profile for it would count as a view. */
+    professional: z.object({
+        displayName: z.string(),
+        profession: z.string(),
+        photoUrl: z.string().nullable(),
+        verifiedState: z.enum(VERIFIED_STATES),
+    }),
+})
+export type Catalog = z.infer<typeof catalogSchema>

@@ -7,7 +7,6 @@ import {
 import { APPOINTMENT_ACTIONS } from "@avalado/contract/booking/states"
 import { eq } from "drizzle-orm"
 import type { FastifyRequest } from "fastify"
-import { requireVisible } from "../accounts/visibility"
 import type { Context } from "../platform/context"
 import type { Db } from "../platform/database/types"
 import type { Feature } from "../platform/feature"
@@ -24,7 +23,7 @@ import {
     readWeek,
 } from "./reading"
 import { readAvailability, saveAvailability } from "./schedules"
-import { addService, changeService, listServices } from "./services"
+import { addService, changeService, readCatalog } from "./services"
 import { listSlots } from "./slots"
 import { appointments, schedules, services } from "./tables"
 import {
@@ -42,10 +41,9 @@ export function readerOf(call: {
 
 function addOfferRoutes(api: Api, context: Context): void {
     const { db } = context
-    api.route(serviceApi.list, async ({ caller, params }) => {
-        await requireVisible(db, caller.id, params.id)
-        return { items: await listServices(db, params.id), nextCursor: null }
-    })
+    api.route(serviceApi.list, ({ caller, params }) =>
+        readCatalog(db, caller.id, params.id),
+    )
     api.route(serviceApi.add, ({ caller, body, request }) =>
         addService(context, caller.id, body, idempotencyKeyOf(request)),
     )

@@ -1,16 +1,20 @@
 import { bookingErrors } from "@avalado/contract/booking/errors"
 import {
+    type Catalog,
     MOST_SERVICES,
     type Service,
     type ServiceInput,
 } from "@avalado/contract/booking/services"
 import { and, eq } from "drizzle-orm"
+import { users } from "../accounts/tables"
+import { isVisibleTo } from "../accounts/visibility"
 import type { Context } from "../platform/context"
 import { newId } from "../platform/database/columns"
 import { lockName, only } from "../platform/database/queries"
 import type { Db } from "../platform/database/types"
 import { ApiError, found } from "../platform/errors"
 import { createOnce } from "../platform/idempotency"
+import { profiles } from "../profiles/tables"
 import { services } from "./tables"
 
 export const isActiveService = eq(services.active, true)
@@ -27,6 +31,30 @@ export async function listServices(
             and(eq(services.professionalId, professionalId), isActiveService),
         )
         .orderBy(services.id)
+}
+
+export async function readCatalog(
+    db: Db,
+    viewerId: string,
+    professionalId: string,
+): Promise<Catalog> {
+    const { userId, profession, photoUrl, verifiedState } = profiles
+    const [row] = await db
+        .select({
+            name: users.displayName,
+            profession,
+            photoUrl,
+            verifiedState,
+        })
+        .from(profiles)
+        .innerJoin(users, eq(users.id, userId))
+        .where(and(eq(userId, professionalId), isVisibleTo(viewerId, userId)))
+    const { name, ...profile } = found(row)
+    return {
+        professional: { ...profile, displayName: found(name) },
+        items: await listServices(db, professionalId),
+        nextCursor: null,
+    }
 }
 
 export function addService(

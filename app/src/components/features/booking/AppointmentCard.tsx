@@ -1,0 +1,38 @@
+import type { Appointment } from "@avalado/contract/booking/appointments"
+import type { ReactElement } from "react"
+import {
+    otherSideOf,
+    useBookingTexts,
+} from "../../../hooks/booking/useBookingTexts"
+import { goTo } from "../../../navigation/navigate"
+import { capitalize } from "../../../utils/format"
+import { AppText } from "../../common/AppText"
+import { StatusCard } from "../../common/StatusCard"
+import { AppointmentActions } from "./AppointmentActions"
+import { STATE_LOOKS } from "./stateLooks"
+
+export function AppointmentCard({
+    appointment,
+}: {
+    appointment: Appointment
+}): ReactElement {
+    const texts = useBookingTexts()
+    const { id, state, serviceName, side, note } = appointment
+    return (
+        <StatusCard
+            {...STATE_LOOKS[state]}
+            testID="appointment"
+            title={otherSideOf(appointment).name}
+            subtitle={`${capitalize(texts.when(appointment))}\n${serviceName}`}
+            status={texts.state(appointment)}
+            onPress={() => goTo("Appointment", { appointmentId: id })}
+        >
+            {side === "professional" && !!note && (
+                <AppText variant="small" numberOfLines={3}>
+                    {`“${note}”`}
+                </AppText>
+            )}
+            <AppointmentActions appointment={appointment} isBrief />
+        </StatusCard>
+    )
+}

@@ -1,0 +1,50 @@
+import type { Service, ServiceFormat } from "@avalado/contract/booking/services"
+import type { ReactElement } from "react"
+import { useBookingTexts } from "../../../hooks/booking/useBookingTexts"
+import { AppText } from "../../common/AppText"
+import { Icon, type IconName } from "../../common/Icon"
+import { ListRow } from "../../common/ListRow"
+
+export const FORMAT_ICONS: Record<ServiceFormat, IconName> = {
+    in_person: "office-building-outline",
+    online: "video-outline",
+    home_visit: "home-outline",
+}
+
+interface ServiceRowProps {
+    service: Service
+    onPress?: () => void
+    /** Makes it a radio button. */
+    isSelected?: boolean
+}
+
+export function ServiceRow({
+    service,
+    onPress,
+    isSelected,
+}: ServiceRowProps): ReactElement {
+    const texts = useBookingTexts()
+    const isChoice = isSelected !== undefined
+    const dot = isSelected ? "radiobox-marked" : "radiobox-blank"
+    return (
+        <ListRow
+            title={service.name}
+            subtitle={texts.terms(service)}
+            leading={
+                <Icon
+                    name={isChoice ? dot : FORMAT_ICONS[service.format]}
+                    color="accent"
+                />
+            }
+            trailing={
+                <AppText variant="strong">
+                    {texts.price(service.priceMxn)}
+                </AppText>
+            }
+            role={isChoice ? "radio" : "button"}
+            isSelected={isSelected}
+            isInset={isChoice}
+            onPress={onPress}
+        />
+    )
+}

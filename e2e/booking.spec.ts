@@ -1,0 +1,186 @@
+import type { Page } from "@playwright/test"
+import { at, createPractice, MONDAY } from "../server/src/testing/booking"
+import { TEST_START } from "../server/src/testing/clock"
+import {
+    createClient,
+    createProfessional,
+    expect,
+    ok,
+    test,
+} from "./support/fixtures"
+
+// Monday 1 February 2027, 06:00: that morning's slots are the first on offer.
+test.beforeEach(({ server }) => server.clock.set(TEST_START))
+
+const button = (page: Page, name: string) =>
+    page.getByRole("button", { name, exact: true })
+const times = (page: Page) =>
+    page.getByRole("radiogroup", { name: "Times" }).getByRole("radio")
+const card = (page: Page) => page.getByTestId("appointment")
+
+test("Acceptance 4: the hours give two slots, and a booking leaves one", async ({
+    server,
+    open,
+    openAnother,
+}) => {
+    const professional = await createProfessional(server)
+    const desk = await open(professional, "services")
+    await button(desk, "Add a service").click()
+    await desk.getByLabel("Service name").fill("Consulta")
+    await desk.getByLabel("Price in pesos").fill("1.200")
+    await button(desk, "Save").click()
+    await expect(desk.getByText(/unclear whether the dot/)).toBeVisible()
+    await desk.getByLabel("Price in pesos").fill("$1,200.50")
+    await button(desk, "Save").click()
+    await button(desk, "Set hours").click()
+    await button(desk, "Add hours on Monday").click()
+    await desk.getByLabel("Monday, hours 1, to").fill("11")
+    await button(desk, "Save").click()
+    await expect(desk.getByText("Hours saved")).toBeVisible()
+
+    const [first, second] = [
+        await createClient(server),
+        await createClient(server),
+    ]
+    const phone = await openAnother(first, `pro/${professional.id}`)
+    await button(phone, "Book").click()
+    await expect(times(phone)).toHaveText(["09:00", "10:00"])
+    await times(phone).first().click()
+    await expect(
+        phone.getByText(/has not completed the check/).last(),
+    ).toBeInViewport()
+    await phone.getByLabel("Note").fill("Primera vez")
+    await button(phone, "Confirm booking").dblclick()
+    await expect(card(phone)).toHaveText([/09:00–10:00.*Consulta.*Requested/s])
+    expect((await ok(first.get("/appointments"))).items).toMatchObject([
+        { note: "Primera vez", priceMxn: 1200.5 },
+    ])
+
+    const other = await openAnother(second, `pro/${professional.id}/book`)
+    await expect(times(other)).toHaveText(["10:00"])
+})
+
+test("Acceptance 5: of two clients at one slot, one is told it is gone", async ({
+    server,
+    open,
+    openAnother,
+}) => {
+    const { professional, client } = await createPractice(server)
+    const path = `pro/${professional.id}/book`
+    const pages = [
+        await open(client, path),
+        await openAnother(await createClient(server), path),
+    ]
+    for (const page of pages) {
+        await times(page).first().click()
+        await page.getByLabel("Note").fill("Me urge")
+    }
+    const statuses = await Promise.all(
+        pages.map(async (page) => {
+            const reply = page.waitForResponse(/\/appointments$/)
+            await button(page, "Confirm booking").click()
+            return (await reply).status()
+        }),
+    )
+    expect(statuses.toSorted()).toEqual([201, 409])
+    const [winner, loser] = [201, 409].map((s) => pages[statuses.indexOf(s)])
+    await expect(card(winner)).toContainText("Requested")
+    await expect(
+        loser.getByText("That time is no longer available"),
+    ).toBeVisible()
+    await expect(times(loser)).toHaveText(["10:00"])
+    await times(loser).click()
+    await expect(loser.getByLabel("Note")).toHaveValue("Me urge")
+})
+
+test("Acceptance 6: a review is offered after completion, and only once", async ({
+    server,
+    open,
+    openAnother,
+}) => {
+    const { professional, client, book } = await createPractice(server)
+    const { id } = await ok(book(client, at("09:00", "2027-02-01")))
+    const desk = await open(professional, "calendar")
+    await button(desk, "Accept").click()
+    await expect(card(desk)).toContainText("Confirmed")
+    await expect(button(desk, "Mark completed")).toBeHidden()
+    const phone = await openAnother(client, "appointments")
+    await expect(card(phone)).toContainText("Confirmed")
+    await expect(button(phone, "Write a review")).toBeHidden()
+
+    server.clock.set(at("10:00", "2027-02-01"))
+    await desk.reload()
+    await button(desk, "Mark completed").click()
+    await expect(card(desk)).toContainText("Completed")
+    await phone.getByRole("radio", { name: "Past" }).click()
+    await button(phone, "Write a review").click()
+    await phone.getByRole("radio", { name: "4 stars" }).click()
+    await phone.getByLabel("Your experience").fill("Muy atento y puntual.")
+    await button(phone, "Publish review").click()
+    await expect(card(phone)).toBeVisible()
+    await expect(button(phone, "Write a review")).toBeHidden()
+
+    await phone.goto(`${server.url}/app/appointments/${id}/review`)
+    await expect(phone.getByText(/already reviewed/)).toBeVisible()
+    await expect(button(phone, "Publish review")).toBeDisabled()
+    await phone.goto(`${server.url}/app/pro/${professional.id}`)
+    await expect(phone.getByTestId("review")).toContainText("Muy atento")
+})
+
+test("a client in Cancún reads Tijuana's time, and a lost reply books once", async ({
+    server,
+    openAnother,
+}) => {
+    const { professional, client } = await createPractice(server, {
+        city: "02004",
+        start: "22:00",
+        end: "23:00",
+    })
+    const page = await openAnother(client, `pro/${professional.id}/book`, {
+        timezoneId: "America/Cancun",
+    })
+    await page.getByRole("radio", { name: /February 8/ }).click()
+    await expect(page.getByText("Times are in Tijuana time.")).toBeVisible()
+    await times(page).click()
+    await page.context().setOffline(true)
+    await expect(page.getByText(/need a connection/)).toBeVisible()
+    await expect(button(page, "Confirm booking")).toBeDisabled()
+    await page.context().setOffline(false)
+
+    await page.route(
+        /\/appointments$/,
+        (route) => route.fetch().then(() => route.abort()),
+        { times: 1 },
+    )
+    await button(page, "Confirm booking").click()
+    await expect(page.getByText(/could not connect/)).toBeVisible()
+    await button(page, "Confirm booking").click()
+    await expect(card(page)).toHaveText([/Feb 8.*22:00–23:00 \(Tijuana time\)/])
+    await button(page, "Message").click()
+    await expect(page).toHaveURL(new RegExp(`chats/${professional.id}`))
+})
+
+test("a late answer says why, and blocking a booked date warns", async ({
+    server,
+    open,
+}) => {
+    const { professional, client, book, confirm, times } =
+        await createPractice(server)
+    await confirm(client, at("09:00"))
+    const { id } = await ok(book(client, at("10:00")))
+    const page = await open(professional, `appointments/${id}`)
+    await button(page, "Decline").click()
+    await ok(client.post(`/appointments/${id}/cancel`))
+    await button(page, "Decline").last().click()
+    await expect(page.getByText(/already cancelled/)).toBeVisible()
+    await expect(page.getByText("Carla Cliente cancelled it.")).toBeVisible()
+
+    await page.goto(`${server.url}/app/availability`)
+    await page.getByLabel("Date to block").fill(MONDAY)
+    await expect(
+        page.getByText(/You have 1 appointment that day/),
+    ).toBeVisible()
+    await button(page, "Save").click()
+    await expect(page.getByText("Hours saved")).toBeVisible()
+    expect(await times(client)).toEqual([])
+})

@@ -1,0 +1,115 @@
+import { createPractice } from "../../server/src/testing/booking"
+import { createProfessional } from "../../server/src/testing/people"
+import { ok } from "../../server/src/testing/requests"
+import type { Page } from "@playwright/test"
+import type { Stop, TourTools } from "../support/tour"
+
+const profilePath = async ({ account }: TourTools) =>
+    `pro/${(await account("professional")).id}`
+
+const pickTime = (page: Page) =>
+    page
+        .getByRole("radio", { name: /^\d\d:\d\d$/ })
+        .first()
+        .click()
+
+async function newestOf({ account }: TourTools, list: string) {
+    const client = await account("client")
+    return (await ok(client.get(`/appointments?list=${list}`))).items[0].id
+}
+
+export const stops: Stop[] = [
+    { name: "services", as: "professional", path: "services" },
+    {
+        name: "no services",
+        as: ({ server }) => createProfessional(server),
+        path: "services",
+    },
+    {
+        name: "service",
+        as: "professional",
+        path: "services",
+        act: (page) => page.getByText("Terapia individual").click(),
+    },
+    { name: "hours", as: "professional", path: "availability" },
+    {
+        name: "blocked dates",
+        as: "professional",
+        path: "availability",
+        async act(page, { account }) {
+            const professional = await account("professional")
+            const { bookedDates } = await ok(
+                professional.get("/me/availability"),
+            )
+            await page.getByLabel(/Fecha por|Date to/).fill(bookedDates[0].date)
+            await page
+                .getByRole("button", { name: /Bloquear fecha|Block date/ })
+                .click()
+            await page
+                .getByText(/no las? cancela|does not cancel/)
+                .scrollIntoViewIfNeeded()
+        },
+    },
+    {
+        name: "profile sections",
+        as: "client",
+        path: profilePath,
+        act: (page) =>
+            page
+                .getByRole("heading", { name: /^(Servicios|Services)$/ })
+                .evaluate((heading) => heading.scrollIntoView()),
+    },
+    {
+        name: "slots",
+        as: "client",
+        path: async (tools) => `${await profilePath(tools)}/book`,
+        act: (page) => page.getByText("Terapia individual").click(),
+        isInDocs: true,
+    },
+    {
+        name: "confirmation",
+        as: "client",
+        async path({ server }) {
+            const { professional } = await createPractice(server, {
+                city: "02004",
+            })
+            return `pro/${professional.id}/book`
+        },
+        act: pickTime,
+    },
+    { name: "appointments", as: "client", path: "appointments" },
+    { name: "past", as: "client", path: "appointments?list=past" },
+    { name: "no appointments", as: "professional", path: "appointments" },
+    {
+        name: "cancel",
+        as: "client",
+        path: async (tools) =>
+            `appointments/${await newestOf(tools, "upcoming")}`,
+        act: (page) => page.getByRole("button", { name: /^Cancel/ }).click(),
+    },
+    {
+        name: "appointment",
+        as: "professional",
+        path: "calendar?view=pending",
+        act: (page) =>
+            page
+                .getByText(/Por confirmar|Requested/)
+                .first()
+                .click(),
+    },
+    { name: "calendar", as: "professional", path: "calendar" },
+    { name: "week", as: "professional", path: "calendar?view=week" },
+    { name: "pending", as: "professional", path: "calendar?view=pending" },
+    {
+        name: "review form",
+        as: "client",
+        path: async (tools) =>
+            `appointments/${await newestOf(tools, "past")}/review`,
+        act: (page) => page.getByRole("radio", { name: /^4/ }).click(),
+    },
+    {
+        name: "reviews",
+        as: "client",
+        path: async (tools) => `${await profilePath(tools)}/reviews`,
+    },
+]
