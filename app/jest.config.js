@@ -1,3 +1,6 @@
+// West of UTC, as the app's users are.
+process.env.TZ = "America/Mexico_City"
+
 // These ship as ES modules or with JSX.
 const UNCOMPILED =
     "(jest-)?react-native|@react-native|expo|@expo|@react-navigation|@sentry|@shopify|standard-navigation"

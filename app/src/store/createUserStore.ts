@@ -22,14 +22,23 @@ export function createUserStore<State extends object>(
     options: UserStoreOptions<State>,
     initialize: StateCreator<State>,
 ): UseBoundStore<StoreApi<State>> {
+    let initial: State
     const store = create<State>()(
-        persist<State, [], [], Partial<State>>(initialize, {
-            storage: createJSONStorage(() => userStorage),
-            migrate: () => ({}),
-            ...options,
-        }),
+        persist<State, [], [], Partial<State>>(
+            (...tools) => (initial = initialize(...tools)),
+            {
+                storage: createJSONStorage(() => userStorage),
+                migrate: () => ({}),
+                // Starts from nothing, in case a call of the last account wrote after its sign-out.
+                merge: (saved) => ({
+                    ...initial,
+                    ...(saved as Partial<State>),
+                }),
+                ...options,
+            },
+        ),
     )
     onSignIn(() => void store.persist.rehydrate())
-    onSignOut(() => store.setState(store.getInitialState(), true))
+    onSignOut(() => store.setState(initial, true))
     return store
 }

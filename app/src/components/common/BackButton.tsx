@@ -20,6 +20,7 @@ export function BackButton({
     style?: StyleProp<ViewStyle>
 }): ReactElement | null {
     const { t } = useTranslation()
+    const navigation = useNavigation()
     if (!useHasBack()) return null
     return (
         <IconButton
@@ -27,7 +28,8 @@ export function BackButton({
             label={t("back")}
             color="text"
             variant={variant}
-            onPress={goBack}
+            // A second tap on a screen that is sliding away must not close the next one.
+            onPress={() => navigation.isFocused() && goBack()}
             style={style}
         />
     )

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react"
-import { type FlexStyle, View, type ViewProps } from "react-native"
+import { type FlexStyle, StyleSheet, View, type ViewProps } from "react-native"
 import { SPACE, type SpaceName } from "../../config/theme/tokens"
 
 export interface StackProps extends ViewProps {
@@ -12,6 +12,13 @@ export interface StackProps extends ViewProps {
     inset?: boolean
 }
 
+// In a browser, an inline gap would overrule a style sheet's rowGap or columnGap.
+const GAPS = StyleSheet.create(
+    Object.fromEntries(
+        Object.entries(SPACE).map(([name, gap]) => [name, { gap }]),
+    ),
+)
+
 export function Stack({
     gap = "md",
     align,
@@ -22,11 +29,10 @@ export function Stack({
     ...rest
 }: StackProps): ReactElement {
     const layout = {
-        gap: SPACE[gap],
         alignItems: align,
         justifyContent: justify,
         ...(grow && { flex: 1 }),
         ...(inset && { paddingHorizontal: SPACE.side }),
     }
-    return <View style={[layout, style]} {...rest} />
+    return <View style={[GAPS[gap], layout, style]} {...rest} />
 }

@@ -12,7 +12,7 @@ export const auth = defineTexts({
         passwordHint: "Al menos {{least}} caracteres.",
         signIn: "Iniciar sesión",
         register: "Crear cuenta",
-        toRegister: "¿Eres nuevo? Crea una cuenta",
+        toRegister: "¿Primera vez? Crea una cuenta",
         toSignIn: "¿Ya tienes cuenta? Inicia sesión",
         phone: "Número de celular",
         phoneHint: "10 dígitos. Te enviaremos un código por SMS.",

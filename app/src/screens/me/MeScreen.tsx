@@ -10,17 +10,20 @@ import { BecomeProfessionalRow } from "../../components/features/account/BecomeP
 import { ProfessionalTools } from "../../components/features/account/ProfessionalTools"
 import { SPACE } from "../../config/theme/tokens"
 import { useUnreadNotifications } from "../../hooks/chat/useUnreadNotifications"
+import { useOwnProfile } from "../../hooks/profiles/useOwnProfile"
 import { useUser } from "../../hooks/useUser"
 import { goTo } from "../../navigation/navigate"
 
 export function MeScreen(): ReactElement {
     const { t } = useTranslation(["account", "common"])
     const user = useUser()
+    const profile = useOwnProfile().data
     const unread = useUnreadNotifications()
     return (
         <Screen title={t("common:tabs.Me")} isHeaderless isFlush>
             <ProfileHead
                 name={user.displayName ?? ""}
+                photoPath={profile?.photoUrl}
                 subtitle={user.email ?? user.phone ?? undefined}
             />
             <Stack inset gap="lg" style={styles.groups}>
