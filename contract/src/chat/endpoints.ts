@@ -28,6 +28,15 @@ export const chatApi = {
         params: userIdParams,
         response: threadSchema,
     }),
+    threadMessages: defineEndpoint({
+        method: "GET",
+        path: "/conversations/with/:userId/messages",
+        summary: "The messages exchanged with a person, newest first",
+        access: "member",
+        params: userIdParams,
+        query: pageQuery,
+        response: pageOf(messageSchema),
+    }),
     messages: defineEndpoint({
         method: "GET",
         path: "/conversations/:id/messages",

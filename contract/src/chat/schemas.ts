@@ -5,8 +5,6 @@ import { mediaUrlInput } from "../media/schemas"
 
 export const MESSAGE_LENGTH = 4000
 
-export const messageTextInput = paragraphText(1, MESSAGE_LENGTH)
-
 export const sendInput = z
     .object({
         /** Made by the sender, so that sending again stores nothing twice. */

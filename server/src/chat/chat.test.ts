@@ -43,6 +43,9 @@ test("a message reaches both members, the lists and the inbox", async () => {
     })
     const { conversationId } = sent
     expect(await betos.next("message:new")).toEqual(sent)
+    expect(
+        await ok(beto.get(`/conversations/with/${ana.id}/messages`)),
+    ).toEqual({ items: [sent], nextCursor: null })
     expect(await betos.next("conversation:update")).toMatchObject({
         conversationId,
         unreadCount: 1,
@@ -169,9 +172,16 @@ test("a block hides the conversation both ways until it is lifted", async () => 
         [beto, betos, ana],
     ] as const) {
         expect(await mine.next("user:hidden")).toEqual({ userId: other.id })
+        expect(await ok(me.get("/me/last-block"))).toEqual({
+            lastBlockAt: server.clock.now().toISOString(),
+        })
         expect((await ok(me.get("/conversations"))).items).toEqual([])
         expect(await ok(me.get("/conversations/unread"))).toEqual({ count: 0 })
-        for (const path of [`with/${other.id}`, `${conversationId}/messages`]) {
+        for (const path of [
+            `with/${other.id}`,
+            `with/${other.id}/messages`,
+            `${conversationId}/messages`,
+        ]) {
             expect((await me.get(`/conversations/${path}`)).status).toBe(404)
         }
         const clientId = randomUUID()

@@ -46,7 +46,7 @@ export function pairOf(
     return a < b ? { lowId: a, highId: b } : { lowId: b, highId: a }
 }
 
-export function isBetween(a: string, b: string): SQL | undefined {
+function isBetween(a: string, b: string): SQL | undefined {
     const { lowId, highId } = pairOf(a, b)
     return and(eq(conversations.lowId, lowId), eq(conversations.highId, highId))
 }

@@ -9,7 +9,7 @@ import {
     readThread,
 } from "./conversations"
 import { deliverChats } from "./live"
-import { listMessages, toMessage } from "./messages"
+import { listMessages, requireMember, toMessage } from "./messages"
 import { markConversationRead } from "./read"
 import { sendMessage } from "./send"
 
@@ -25,9 +25,19 @@ export const chatFeature: Feature = {
         route(chatApi.thread, ({ caller, params }) =>
             readThread(context, caller.id, params.userId),
         )
-        route(chatApi.messages, ({ caller, params, query }) =>
-            listMessages(context, caller.id, params.id, query),
-        )
+        route(chatApi.threadMessages, async ({ caller, params, query }) => {
+            const { conversation } = await readThread(
+                context,
+                caller.id,
+                params.userId,
+            )
+            if (!conversation) return { items: [], nextCursor: null }
+            return listMessages(context, conversation.id, query)
+        })
+        route(chatApi.messages, async ({ caller, params, query }) => {
+            await requireMember(db, caller.id, params.id)
+            return listMessages(context, params.id, query)
+        })
 
         const hub = hubOf(context)
         hub.accept("message:send", sendInput, async (from, input) => {

@@ -43,13 +43,12 @@ export async function requireMember(
     return found(member)
 }
 
+/** Check first that the reader is a member. */
 export async function listMessages(
     context: Context,
-    userId: string,
     conversationId: string,
     { cursor, limit }: PageQuery,
 ): Promise<Page<Message>> {
-    await requireMember(context.db, userId, conversationId)
     const isPast = cursor
         ? lt(messages.seq, decodeCursor(cursor, z.int32()))
         : undefined

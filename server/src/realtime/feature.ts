@@ -1,6 +1,7 @@
 import { setTimeout as delay } from "node:timers/promises"
 import { commonErrors } from "@avalado/contract/core/errors"
 import { LANGUAGES } from "@avalado/contract/core/language"
+import { realtimeApi } from "@avalado/contract/realtime/endpoints"
 import {
     HEARTBEAT_MS,
     SOCKET_PATH,
@@ -18,6 +19,7 @@ import { languageOf } from "../platform/http/language"
 import { authenticateMember, Connection } from "./connection"
 import { createFrameReader, type FrameReader } from "./frames"
 import { type Hub, hubOf } from "./hub"
+import { readLastBlockAt } from "./lastBlock"
 
 export const MOST_SOCKETS_PER_ACCOUNT = 50
 const MOST_FRAME_BYTES = 64 * 1024
@@ -102,7 +104,7 @@ async function closeAll(hub: Hub): Promise<void> {
 }
 
 export const realtimeFeature: Feature = {
-    async setUp({ http }, context) {
+    async setUp({ http, route }, context) {
         const hub = hubOf(context)
         const reader = createFrameReader(hub, context.clock)
         const heartbeat = setInterval(() => {
@@ -123,6 +125,9 @@ export const realtimeFeature: Feature = {
             },
         })
         addSocketRoute(http, context, reader)
+        route(realtimeApi.lastBlock, async ({ caller }) => ({
+            lastBlockAt: await readLastBlockAt(context.db, caller.id),
+        }))
         followBus(context, hub)
         hub.accept("ping", z.object({}), (from) => from.send("pong", {}))
     },

@@ -1,4 +1,7 @@
+import { chatApi } from "@avalado/contract/chat/endpoints"
+import { useApiQuery } from "../useApiQuery"
+
 /** The count on the Chats tab. */
 export function useUnreadChats(): number {
-    return 0
+    return useApiQuery(chatApi.unread, {}, { persist: true }).data?.count ?? 0
 }

@@ -10,16 +10,18 @@ export const chatRoutes: RouteTable<ChatParams> = {
     Chats: {
         path: "chats",
         load: async () =>
-            (await import("../../screens/UnbuiltScreen")).UnbuiltScreen,
+            (await import("../../screens/chat/ChatsScreen")).ChatsScreen,
     },
     ChatThread: {
         path: "chats/:userId",
         load: async () =>
-            (await import("../../screens/UnbuiltScreen")).UnbuiltScreen,
+            (await import("../../screens/chat/ChatThreadScreen"))
+                .ChatThreadScreen,
     },
     Notifications: {
         path: "notifications",
         load: async () =>
-            (await import("../../screens/UnbuiltScreen")).UnbuiltScreen,
+            (await import("../../screens/chat/NotificationsScreen"))
+                .NotificationsScreen,
     },
 }

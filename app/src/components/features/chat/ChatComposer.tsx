@@ -1,0 +1,75 @@
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { StyleSheet } from "react-native"
+import { SPACE } from "../../../config/theme/tokens"
+import { useComposer } from "../../../hooks/chat/useComposer"
+import { useIsOnline } from "../../../hooks/useIsOnline"
+import { Button } from "../../common/Button"
+import { IconButton } from "../../common/IconButton"
+import { InlineAlert } from "../../common/InlineAlert"
+import { OfflineNotice } from "../../common/OfflineNotice"
+import { Row } from "../../common/Row"
+import { PickerNotice } from "../media/PickerNotice"
+import { AttachedPhoto } from "./AttachedPhoto"
+import { MessageField } from "./MessageField"
+
+export function ChatComposer({ peerId }: { peerId: string }): ReactElement {
+    const { t } = useTranslation(["chat", "common"])
+    const composer = useComposer(peerId)
+    const isOnline = useIsOnline()
+    const { photo, progress } = composer
+    // Not awaited: a text is queued at once, and an upload shows its own progress.
+    const send = (): void => void composer.send()
+
+    return (
+        <>
+            <PickerNotice problem={composer.pickProblem} />
+            <InlineAlert tone="danger" message={composer.complaint} />
+            <InlineAlert
+                tone="danger"
+                message={composer.uploadError}
+                action={
+                    <Button
+                        variant="link"
+                        label={t("common:retry")}
+                        onPress={send}
+                    />
+                }
+            />
+            {photo && <OfflineNotice message={t("composer.photoOffline")} />}
+            {photo && (
+                <AttachedPhoto
+                    uri={photo.uri}
+                    progress={progress}
+                    onRemove={composer.detach}
+                />
+            )}
+            <Row gap="xs" align="flex-end" style={styles.row}>
+                <IconButton
+                    icon="image-outline"
+                    label={t("composer.attach")}
+                    isDisabled={!isOnline || progress !== null}
+                    onPress={composer.attach}
+                />
+                <MessageField
+                    value={composer.draft}
+                    onChange={composer.setDraft}
+                    onSubmit={send}
+                />
+                <IconButton
+                    icon="send"
+                    variant="filled"
+                    label={t("composer.send")}
+                    isDisabled={!composer.canSend || (!!photo && !isOnline)}
+                    onPress={send}
+                    style={styles.send}
+                />
+            </Row>
+        </>
+    )
+}
+
+const styles = StyleSheet.create({
+    row: { marginLeft: -10 },
+    send: { marginLeft: SPACE.xs },
+})
