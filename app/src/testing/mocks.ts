@@ -86,6 +86,7 @@ jest.mock("expo-notifications", () => ({
 
 // The real sheet waits for a layout, which Jest never makes.
 jest.mock("react-native-actions-sheet", () => ({
+    ScrollView: require("react-native").ScrollView,
     __esModule: true,
     default: ({ children, ExtraOverlayComponent }) =>
         require("react").createElement(

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from "react"
 import { useTranslation } from "react-i18next"
-import { ScrollView, View } from "react-native"
+import { View } from "react-native"
 import { SIZE, SPACE } from "../../config/theme/tokens"
 import { createStyles } from "../../hooks/useTheme"
 import { AppText } from "./AppText"
 import { IconButton } from "./IconButton"
 import { Row } from "./Row"
 import { SCROLL_PROPS } from "./scrollProps"
-import { SheetFrame } from "./SheetFrame"
+import { SheetFrame, SheetScroll } from "./SheetFrame"
 import { Stack } from "./Stack"
 
 interface SheetProps {
@@ -64,12 +64,12 @@ export function Sheet({
                     {header}
                 </Stack>
             )}
-            <ScrollView
+            <SheetScroll
                 {...SCROLL_PROPS}
                 contentContainerStyle={isFlush ? styles.flush : styles.body}
             >
                 {children}
-            </ScrollView>
+            </SheetScroll>
             {!!footer && (
                 <Stack inset gap="ms" style={styles.footer}>
                     {footer}

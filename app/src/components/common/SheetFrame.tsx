@@ -2,11 +2,14 @@ import { type ReactElement, useEffect, useRef } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import ActionSheet, { type ActionSheetRef } from "react-native-actions-sheet"
-import { RADIUS, SIZE } from "../../config/theme/tokens"
+import { RADIUS } from "../../config/theme/tokens"
 import { useReducedMotion } from "../../hooks/useReducedMotion"
 import { createStyles } from "../../hooks/useTheme"
 import { OverlayHost } from "./OverlayHost"
 import type { SheetFrameProps } from "./SheetFrameProps"
+
+// Hands the drag to the sheet once its content is scrolled to the top.
+export { ScrollView as SheetScroll } from "react-native-actions-sheet"
 
 export function SheetFrame({
     label,
@@ -24,11 +27,13 @@ export function SheetFrame({
         if (isOpen) sheet.current?.show()
     }, [isOpen])
 
-    // Leaving without an animation lets another sheet or a picker open at once, which iOS otherwise refuses.
+    // It leaves without an animation: iOS presents no other modal while one is on its way out.
     if (!isOpen) return null
     return (
         <ActionSheet
             ref={sheet}
+            gestureEnabled
+            CustomHeaderComponent={<View />}
             animated={!isMotionReduced}
             defaultOverlayOpacity={0.5}
             containerStyle={[styles.sheet, isTall && styles.tall]}
@@ -53,8 +58,6 @@ export function SheetFrame({
 
 const useStyles = createStyles(({ colors }) => ({
     sheet: {
-        maxWidth: SIZE.column,
-        alignSelf: "center",
         borderTopLeftRadius: RADIUS.sheet,
         borderTopRightRadius: RADIUS.sheet,
         backgroundColor: colors.page,

@@ -7,6 +7,8 @@ import { OverlayHost } from "./OverlayHost"
 import { Rise } from "./Rise"
 import type { SheetFrameProps } from "./SheetFrameProps"
 
+export { ScrollView as SheetScroll } from "react-native"
+
 /** A modal with a focus trap and Escape, which spares browsers the gesture libraries. */
 export function SheetFrame({
     label,
