@@ -20,6 +20,7 @@ const typed = z.string().max(200).overwrite(tidyLine).default("")
 export const directoryQuery = z.object({
     profession: typed,
     city: typed,
+    shown: typed,
     cursor: typed,
 })
 type DirectoryQuery = z.output<typeof directoryQuery>
@@ -41,26 +42,24 @@ function pathTo(query: Record<string, string | null | undefined>): string {
     return given.length > 0 ? `/?${new URLSearchParams(given)}` : "/"
 }
 
-/** Text that reads back as this very place. A metro area's label would read as its city. */
-function nameOf(place: Place): string {
-    if (place.kind === "municipality") return place.label
-    if (place.kind === "metro") return `Zona metropolitana de ${place.name}`
-    return readPlaces(place.name)[0] === place
-        ? place.name
-        : `Estado de ${place.name}`
+function nameOf({ kind, name, label }: Place): string {
+    return kind === "metro" ? `Zona metropolitana de ${name}` : label
 }
 
-/** An id or a typed name. The likeliest place comes first. */
-function readPlaces(city: string): Place[] {
+/** From an id or a typed name, the likeliest first. */
+function readPlaces({ city, shown }: DirectoryQuery): Place[] {
     if (!city) return []
-    const place = findPlace(city)
+    // Places share names, so the form also sends the id of the one it was showing.
+    const kept = findPlace(shown)
+    const place = kept && nameOf(kept) === city ? kept : findPlace(city)
     return place ? [place] : suggestPlaces({ q: city, limit: 4 }).items
 }
 
 function form(
     { texts, language }: Visit,
     professionId: string | undefined,
-    city: string,
+    place: Place | undefined,
+    typedCity: string,
 ): Markup {
     const options = PROFESSION_CHOICES[language]!.map(
         ({ id, label }) =>
@@ -80,11 +79,12 @@ function form(
             >${texts.city}
             <input
                 name="city"
-                value="${city}"
+                value="${place ? nameOf(place) : typedCity}"
                 placeholder="${texts.anyCity}"
                 maxlength="100"
             />
         </label>
+        <input type="hidden" name="shown" value="${place?.id}" />
         <button class="button">${texts.search}</button>
     </form>`
 }
@@ -115,7 +115,7 @@ export async function frontPage(
 ): Promise<SitePage> {
     const { context, texts, language } = visit
     const profession = findProfession(query.profession)?.id
-    const [place, ...otherPlaces] = readPlaces(query.city)
+    const [place, ...otherPlaces] = readPlaces(query)
     const problem =
         (query.profession && !profession && texts.unknownProfession) ||
         (query.city && !place && texts.unknownCity)
@@ -153,7 +153,7 @@ export async function frontPage(
         path: items.length > 0 && !query.cursor ? pathTo(filter) : undefined,
         body: html`<h1>${title}</h1>
             <p class="muted">${texts.promise}</p>
-            ${form(visit, profession, place ? nameOf(place) : query.city)}
+            ${form(visit, profession, place, query.city)}
             ${alternatives.length > 0 && html`<nav class="muted" aria-label="${texts.otherPlaces}">${texts.otherPlaces} ${alternatives}</nav>`}
             ${outcome}
             ${nextCursor && html`<a class="button outlined" rel="next" href="${pathTo({ ...filter, cursor: nextCursor })}">${texts.nextPage}</a>`}`,
