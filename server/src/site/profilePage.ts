@@ -110,7 +110,7 @@ export async function profilePage(
             html`<li class="row">
                 <div>
                     <b>${degree}</b>
-                    <p class="muted">${institution} · ${year}</p>
+                    <p class="muted">${year} · ${institution}</p>
                 </div>
             </li>`,
     )

@@ -207,7 +207,7 @@ test.each([
 test("every file that a page names is served", async () => {
     const paths = matches(await ok(get("/")), /(\/site\/[\w.]+)/g)
     const styles = await ok(get(paths.find((path) => path.endsWith(".css"))!))
-    const all = new Set([...paths, ...matches(styles, /url\((.+?)\)/g)])
+    const all = new Set([...paths, ...matches(styles, /url\((\/.+?)\)/g)])
     expect(all.size).toBe(4)
     for (const path of all) expect((await get(path)).status).toBe(200)
 })

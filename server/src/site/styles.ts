@@ -30,7 +30,7 @@ header { display: flex; flex-wrap: wrap; gap: 12px; align-items: center; justify
 main, section { display: grid; grid-template-columns: minmax(0, 1fr); gap: 16px; }
 section { gap: 8px; }
 footer { margin-top: 32px; padding: 8px 0 24px; border-top: 1px solid var(--line); font-size: .875rem; color: var(--muted); }
-nav { display: flex; flex-wrap: wrap; align-items: center; column-gap: 20px; }
+nav { display: flex; flex-wrap: wrap; align-items: center; column-gap: 16px; }
 nav a { padding: 12px 0; }
 .brand { display: flex; gap: 8px; align-items: center; min-height: 44px; color: inherit; font-size: 1.25rem; font-weight: 700; text-decoration: none; }
 .brand img { width: 32px; height: 32px; }
@@ -50,6 +50,10 @@ form > button { flex: 1 1 7rem; }
 input, select {
     width: 100%; height: 48px; padding: 0 16px; border: 1px solid var(--outline); border-radius: 24px;
     background: var(--field); color: inherit; font: 400 1rem Inter, sans-serif;
+}
+select {
+    appearance: none; padding-right: 40px;
+    background: var(--field) no-repeat right 12px center / 24px url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24'%3E%3Cpath d='m7 10 5 5 5-5' fill='none' stroke='%238a8f91' stroke-width='2'/%3E%3C/svg%3E");
 }
 ::placeholder { color: var(--muted); }
 .row { display: flex; gap: 16px; align-items: center; padding: 12px 0; border-bottom: 1px solid var(--line); color: inherit; text-decoration: none; }

@@ -20,7 +20,7 @@ export function TrainingSection({
                     <Stack gap="none" grow>
                         <AppText variant="strong">{degree}</AppText>
                         <AppText variant="small" color="muted">
-                            {institution} · {year}
+                            {year} · {institution}
                         </AppText>
                     </Stack>
                 </Row>

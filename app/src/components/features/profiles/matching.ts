@@ -8,27 +8,52 @@ import {
 import Fuse from "fuse.js"
 
 const TOLERANCE = {
-    threshold: 0.34,
+    threshold: 0.3,
     ignoreDiacritics: true,
     ignoreLocation: true,
+    includeScore: true,
 }
+const FILLER = /^(dra?|lic|licenciad[oa]|licenciatura|en|de|y)$/
 
-const byName = new Fuse(PROFESSIONS, {
-    ...TOLERANCE,
-    keys: ["masculine", "feminine", "en"],
-})
 // "Cardióloga" and "derecho" name no profession, but lead to one.
-const bySpecialty = new Fuse(PROFESSIONS, {
-    ...TOLERANCE,
-    keys: ["specialties.es", "specialties.en"],
-})
+const terms = new Fuse(
+    PROFESSIONS.flatMap((profession) => {
+        const { masculine, feminine, en, specialties } = profession
+        return [
+            ...[masculine, feminine, en].map((text) => ({
+                profession,
+                text,
+                weight: 1,
+            })),
+            ...specialties
+                .flatMap(Object.values<string>)
+                .map((text) => ({ profession, text, weight: 0.98 })),
+        ]
+    }),
+    { ...TOLERANCE, ignoreFieldNorm: true, keys: ["text"] },
+)
 
+/** Word by word, since people type their degree: "Lic. en Derecho", "cirujano dentista". */
 export function matchProfessions(text: string): Profession[] {
     const exact = findProfession(text)
-    const matches = [byName, bySpecialty]
-        .flatMap((index) => index.search(foldText(text)))
-        .map(({ item }) => item)
-    return [...new Set(exact ? [exact, ...matches] : matches)]
+    const totals = new Map<Profession, number>(exact && [[exact, Infinity]])
+    for (const word of foldText(text).split(" ")) {
+        if (FILLER.test(word)) continue
+        const best = new Map<Profession, number>()
+        for (const { item, score = 0 } of terms.search(word)) {
+            const points = item.weight * (1 - score)
+            best.set(
+                item.profession,
+                Math.max(points, best.get(item.profession) ?? 0),
+            )
+        }
+        for (const [profession, points] of best) {
+            totals.set(profession, points + (totals.get(profession) ?? 0))
+        }
+    }
+    return [...totals]
+        .sort((a, b) => b[1] - a[1])
+        .map(([profession]) => profession)
 }
 
 /** The profession's own specialties; all of them while nothing is typed. */
