@@ -8,6 +8,10 @@ export const media = defineTexts({
                 "Avalado no tiene permiso para ver tus fotos. Actívalo en los ajustes de tu teléfono para elegir un archivo.",
         },
         openSettings: "Abrir ajustes",
+        pdf: "Documento PDF",
+        pdfFailed: "No pudimos mostrar el PDF aquí.",
+        openInBrowser: "Abrir en el navegador",
+        openInTab: "Abrir en otra pestaña",
     },
     en: {
         denied: {
@@ -16,5 +20,9 @@ export const media = defineTexts({
                 "Avalado is not allowed to see your photos. Turn it on in your phone's settings to choose a file.",
         },
         openSettings: "Open settings",
+        pdf: "PDF document",
+        pdfFailed: "We could not show the PDF here.",
+        openInBrowser: "Open in the browser",
+        openInTab: "Open in a new tab",
     },
 })

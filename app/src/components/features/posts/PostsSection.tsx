@@ -1,4 +1,62 @@
-import type { ProfileSlot } from "../profiles/ProfileSlot"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { useAuthorPosts } from "../../../hooks/posts/useAuthorPosts"
+import { goTo } from "../../../navigation/navigate"
+import { AppText } from "../../common/AppText"
+import { Button } from "../../common/Button"
+import { QueryState } from "../../common/QueryState"
+import { Section } from "../../common/Section"
+import { Stack } from "../../common/Stack"
+import type { ProfileSlotProps } from "../profiles/ProfileSlot"
+import { PostRow } from "./PostRow"
 
-/** The profile's section of posts, with its heading. */
-export const PostsSection: ProfileSlot = () => null
+const SHOWN = 3
+
+export function PostsSection({
+    profile: { userId },
+    isOwn,
+}: ProfileSlotProps): ReactElement {
+    const { t } = useTranslation("posts")
+    const query = useAuthorPosts(userId)
+    const { items } = query
+    return (
+        <Section
+            title={t("posts")}
+            action={
+                items.length > SHOWN && (
+                    <Button
+                        variant="link"
+                        label={t("seeAll")}
+                        onPress={() => goTo("AuthorPosts", { userId })}
+                    />
+                )
+            }
+        >
+            <QueryState query={query} isInline>
+                {() =>
+                    items.length > 0 ? (
+                        <View>
+                            {items.slice(0, SHOWN).map((post) => (
+                                <PostRow key={post.id} post={post} />
+                            ))}
+                        </View>
+                    ) : (
+                        <Stack gap="none" align="flex-start">
+                            <AppText color="muted">{t("none")}</AppText>
+                            {isOwn && (
+                                <Button
+                                    variant="link"
+                                    label={t("composer.feed")}
+                                    onPress={() =>
+                                        goTo("Composer", { surface: "feed" })
+                                    }
+                                />
+                            )}
+                        </Stack>
+                    )
+                }
+            </QueryState>
+        </Section>
+    )
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from "react"
+import { StyleSheet } from "react-native"
+import { useFormat } from "../../../hooks/useFormat"
+import { AppText } from "../../common/AppText"
+import { Card } from "../../common/Card"
+import { Icon, type IconName } from "../../common/Icon"
+import { Row } from "../../common/Row"
+import { Stack } from "../../common/Stack"
+
+interface FigureCardProps {
+    icon: IconName
+    label: string
+    meaning: string
+    value: number
+}
+
+export function FigureCard({
+    icon,
+    label,
+    meaning,
+    value,
+}: FigureCardProps): ReactElement {
+    const figure = useFormat().number(value)
+    return (
+        <Card accessible role="group" aria-label={`${label}: ${figure}`}>
+            <Row gap="md" wrap>
+                <Icon name={icon} size={32} />
+                <Stack gap="none" style={styles.words}>
+                    <AppText weight="medium">{label}</AppText>
+                    <AppText variant="small" color="muted">
+                        {meaning}
+                    </AppText>
+                </Stack>
+                <AppText variant="title" role="none">
+                    {figure}
+                </AppText>
+            </Row>
+        </Card>
+    )
+}
+
+const styles = StyleSheet.create({
+    words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+})
