@@ -10,7 +10,7 @@ export const MOST_RULES = 70
 export const MOST_BLOCKED_DATES = 400
 
 const TYPED_TIME =
-    /^(\d{1,2})(?:[:.h]?([0-5]\d))?(?::00)?(?:([ap])\.?m\.?|h|hrs?\.?)?$/
+    /^(\d{1,2})(?:[:.,h]?([0-5]\d))?(?::00)?(?:([ap])\.?m\.?|h|hrs?\.?)?$/
 
 /** Reads "9", "9:30", "0930" and "5:30 p. m." as well as "09:30". */
 export function readTime(typed: string): string | undefined {

@@ -51,7 +51,7 @@ export function CalendarScreen(): ReactElement {
                         value,
                         label:
                             value === "pending" && count
-                                ? `${t(value)} ${count}`
+                                ? `${t(value)} (${count})`
                                 : t(value),
                     }))}
                     value={view}

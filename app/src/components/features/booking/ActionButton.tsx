@@ -10,18 +10,21 @@ import {
 } from "../../../hooks/booking/useBookingTexts"
 import { useApiMutation } from "../../../hooks/useApiMutation"
 import { useIsOnline } from "../../../hooks/useIsOnline"
+import { usePress } from "../../../hooks/usePress"
 import { askToConfirm, showToast } from "../../../store/overlayStore"
 import { Button } from "../../common/Button"
 
 interface ActionButtonProps {
     appointment: Appointment
     action: AppointmentAction
+    isCompact?: boolean
 }
 
 /** A refusal is shown as a toast, and reloads whatever shows the appointment. */
 export function ActionButton({
     appointment,
     action,
+    isCompact,
 }: ActionButtonProps): ReactElement {
     const { t } = useTranslation("booking")
     const texts = useBookingTexts()
@@ -49,13 +52,19 @@ export function ActionButton({
         showToast(t(`outcomes.${action}`))
     }
 
+    // The spinner is for the request, not for the question before it.
+    const { press } = usePress(act)
+    const welcome = isCompact ? "outlined" : "filled"
+    const unwelcome = isCompact ? "dangerLink" : "dangerOutlined"
+
     return (
         <Button
-            isCompact
-            variant={isWelcome ? "outlined" : "dangerLink"}
+            isCompact={isCompact}
+            variant={isWelcome ? welcome : unwelcome}
             label={t(`actions.${action}`)}
             isDisabled={!isOnline}
-            onPress={act}
+            isLoading={mutation.isPending}
+            onPress={press}
         />
     )
 }

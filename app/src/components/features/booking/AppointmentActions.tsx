@@ -1,20 +1,22 @@
 import type { Appointment } from "@avalado/contract/booking/appointments"
-import { allowedActions } from "@avalado/contract/booking/states"
+import {
+    allowedActions,
+    type AppointmentAction,
+} from "@avalado/contract/booking/states"
 import { reviewRefusalOf } from "@avalado/contract/reviews/rules"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { StyleSheet } from "react-native"
-import { SPACE } from "../../../config/theme/tokens"
 import { otherSideOf } from "../../../hooks/booking/useBookingTexts"
 import { useIsOnline } from "../../../hooks/useIsOnline"
 import { goTo } from "../../../navigation/navigate"
 import { Button } from "../../common/Button"
 import { Row } from "../../common/Row"
+import { Stack } from "../../common/Stack"
 import { ActionButton } from "./ActionButton"
 
 interface AppointmentActionsProps {
     appointment: Appointment
-    /** In a list, a professional sees only the answer that is due. */
+    /** For a card: small buttons, and for a professional only the answer that is due. */
     isBrief?: boolean
 }
 
@@ -25,48 +27,51 @@ export function AppointmentActions({
     const { t } = useTranslation("booking")
     const isOnline = useIsOnline()
     const { id, side, isOtherSideVisible } = appointment
+    const userId = otherSideOf(appointment).id
     const allowed = allowedActions(appointment, side)
-    const isAnswerDue = isBrief && allowed.length > 1
-    const actions = allowed.filter((one) => !isAnswerDue || one !== "cancel")
+    const answers = allowed.filter((action) => action !== "cancel")
+    const isAnswerDue = isBrief && answers.length > 0
     const canReview = !reviewRefusalOf(appointment)
-    const canMessage = isOtherSideVisible && !isAnswerDue
-    if (!actions.length && !canReview && !canMessage) return null
+    if (!allowed.length && !canReview && !isOtherSideVisible) return null
 
-    return (
-        <Row wrap style={styles.row}>
+    const renderAction = (action: AppointmentAction): ReactElement => (
+        <ActionButton
+            key={`${id} ${action}`}
+            appointment={appointment}
+            action={action}
+            isCompact={isBrief}
+        />
+    )
+    const buttons = (
+        <>
+            {answers.map(renderAction)}
             {canReview && (
                 <Button
-                    isCompact
-                    variant="outlined"
+                    isCompact={isBrief}
+                    variant={isBrief ? "outlined" : "filled"}
                     icon="star-outline"
                     label={t("reviews.write")}
                     isDisabled={!isOnline}
                     onPress={() => goTo("ReviewForm", { appointmentId: id })}
                 />
             )}
-            {actions.map((action) => (
-                <ActionButton
-                    key={`${id} ${action}`}
-                    appointment={appointment}
-                    action={action}
-                />
-            ))}
-            {canMessage && (
+            {!isAnswerDue && isOtherSideVisible && (
                 <Button
-                    variant="link"
+                    variant={isBrief ? "link" : "outlined"}
                     icon="message-outline"
                     label={t("appointments.message")}
-                    onPress={() =>
-                        goTo("ChatThread", {
-                            userId: otherSideOf(appointment).id,
-                        })
-                    }
+                    onPress={() => goTo("ChatThread", { userId })}
                 />
             )}
+            {!isAnswerDue &&
+                allowed.includes("cancel") &&
+                renderAction("cancel")}
+        </>
+    )
+    if (!isBrief) return <Stack gap="ms">{buttons}</Stack>
+    return (
+        <Row wrap justify="space-between">
+            {buttons}
         </Row>
     )
 }
-
-const styles = StyleSheet.create({
-    row: { columnGap: SPACE.side, rowGap: SPACE.xs },
-})

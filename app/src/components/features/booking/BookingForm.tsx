@@ -16,6 +16,7 @@ import { Section } from "../../common/Section"
 import { Stack } from "../../common/Stack"
 import { TextField } from "../../common/TextField"
 import { VerifiedMark } from "../verification/VerifiedMark"
+import { Fact } from "./Fact"
 import { FormFooter } from "./FormFooter"
 import { ServiceRow } from "./ServiceRow"
 import { SlotChooser } from "./SlotChooser"
@@ -91,7 +92,12 @@ export function BookingForm({ catalog }: { catalog: Catalog }): ReactElement {
                             slot={slot}
                             serviceName={service.name}
                             terms={service}
-                        />
+                        >
+                            <Fact
+                                icon="account-outline"
+                                text={professional.displayName}
+                            />
+                        </VisitFacts>
                         {professional.verifiedState !== "verified" && (
                             <InlineAlert
                                 tone="warning"

@@ -4,6 +4,7 @@ import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { useApiMutation } from "../../../hooks/useApiMutation"
 import { useIsOnline } from "../../../hooks/useIsOnline"
+import { usePress } from "../../../hooks/usePress"
 import { goBack } from "../../../navigation/navigate"
 import { invalidate } from "../../../services/api/queryClient"
 import { askToConfirm, showToast } from "../../../store/overlayStore"
@@ -38,12 +39,15 @@ export function DeleteServiceButton({
         goBack()
     }
 
+    const { press } = usePress(askAndDelete)
+
     return (
         <Button
             variant="dangerOutlined"
             label={t("delete")}
             isDisabled={!isOnline}
-            onPress={askAndDelete}
+            isLoading={remove.isPending}
+            onPress={press}
         />
     )
 }
