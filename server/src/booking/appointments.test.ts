@@ -131,7 +131,8 @@ test.each(["client", "professional"] as const)(
     async (side) => {
         const practice = await createPractice(server)
         const { professional, client, book, slots, confirm } = practice
-        const { id } = await confirm(client, at("09:00"))
+        const { id, isOtherSideVisible } = await confirm(client, at("09:00"))
+        expect(isOtherSideVisible).toBe(true)
         const other = side === "client" ? professional : client
         await ok(practice[side].put(`/blocks/${other.id}`))
         const offered = `/professionals/${professional.id}/services`

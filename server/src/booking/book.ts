@@ -19,12 +19,13 @@ import { lockName, only } from "../platform/database/queries"
 import type { Db } from "../platform/database/types"
 import { ApiError, found } from "../platform/errors"
 import { createOnce } from "../platform/idempotency"
-import { isRequested } from "./conditions"
+import { endsAfter, isRequested } from "./conditions"
 import { announce } from "./notices"
-import { readAppointment, type Reader } from "./reading"
+import { readAppointment } from "./reading"
 import { findFreeSlots, readOffer } from "./slots"
 import { appointments } from "./tables"
 import { cancelLapsed } from "./transitions"
+import type { Reader } from "./views"
 
 /**
  * Bookings with one professional take turns. Holding both accounts makes a
@@ -97,7 +98,7 @@ async function insertRequest(
 
     // Until it is swept, a lapsed request still counts for the overlap constraint.
     const isTheirs = eq(appointments.professionalId, professionalId)
-    await cancelLapsed(tx, context, now, isTheirs)
+    await cancelLapsed(tx, context, now, and(isTheirs, endsAfter(startAt)))
     const inserted = await tx
         .insert(appointments)
         .values({

@@ -6,20 +6,16 @@ import {
 } from "@avalado/contract/booking/endpoints"
 import { APPOINTMENT_ACTIONS } from "@avalado/contract/booking/states"
 import { eq } from "drizzle-orm"
-import type { FastifyRequest } from "fastify"
 import type { Context } from "../platform/context"
 import type { Db } from "../platform/database/types"
 import type { Feature } from "../platform/feature"
 import type { Api } from "../platform/http/api"
-import type { Caller } from "../platform/http/caller"
-import { languageOf } from "../platform/http/language"
 import { idempotencyKeyOf } from "../platform/idempotency"
 import { book } from "./book"
 import {
     involves,
     listAppointments,
     readAppointment,
-    type Reader,
     readWeek,
 } from "./reading"
 import { readAvailability, saveAvailability } from "./schedules"
@@ -31,13 +27,7 @@ import {
     sweepLapsedRequests,
     takeAction,
 } from "./transitions"
-
-export function readerOf(call: {
-    caller: Caller
-    request: FastifyRequest
-}): Reader {
-    return { id: call.caller.id, language: languageOf(call.request) }
-}
+import { readerOf } from "./views"
 
 function addOfferRoutes(api: Api, context: Context): void {
     const { db } = context

@@ -8,8 +8,6 @@ import {
     mondayOf,
     shiftDate,
 } from "@avalado/contract/booking/dates"
-import { currentState } from "@avalado/contract/booking/states"
-import type { Language } from "@avalado/contract/core/language"
 import type { Page } from "@avalado/contract/core/paging"
 import {
     and,
@@ -17,6 +15,7 @@ import {
     between,
     desc,
     eq,
+    getTableColumns,
     lte,
     not,
     notInArray,
@@ -24,9 +23,6 @@ import {
     type SQL,
     sql,
 } from "drizzle-orm"
-import { alias } from "drizzle-orm/pg-core"
-import { shownName } from "../accounts/shownName"
-import { users } from "../accounts/tables"
 import { isVisibleTo } from "../accounts/visibility"
 import { localDateOf } from "../platform/clock"
 import type { Context } from "../platform/context"
@@ -37,19 +33,24 @@ import { endsAfter, isLapsed, isPending } from "./conditions"
 import { readSchedule } from "./schedules"
 import { hoursOn } from "./slotRules"
 import { appointments } from "./tables"
-import { toSlot } from "./wallClock"
-
-export interface Reader {
-    id: string
-    language: Language
-}
+import { type NamedAccount, type Reader, toAppointment } from "./views"
 
 const { id, clientId, professionalId, startAt, state } = appointments
-const client = alias(users, "client")
-const professional = alias(users, "professional")
 
 export function involves(userId: string): SQL | undefined {
     return or(eq(clientId, userId), eq(professionalId, userId))
+}
+
+// Subqueries, not joins: a busy calendar would make the planner read every account.
+function personAt(column: "client_id" | "professional_id"): SQL<NamedAccount> {
+    return sql`(select json_build_object('displayName', display_name, 'status', status)
+        from users where users.id = appointments.${sql.raw(column)})`
+}
+
+function isOtherSideVisibleTo(readerId: string): SQL<boolean> {
+    return sql`(select count(*) > 0 from users other
+        where other.id = coalesce(nullif(appointments.client_id, ${readerId}), appointments.professional_id)
+        and ${isVisibleTo(readerId, sql`other.id`)})`
 }
 
 async function selectAppointments(
@@ -59,40 +60,18 @@ async function selectAppointments(
     query: { where?: SQL; order?: typeof asc; limit?: number },
 ): Promise<Appointment[]> {
     const { where, order = asc, limit } = query
-    const otherId = sql`(case when ${clientId} = ${reader.id} then ${professionalId} else ${clientId} end)`
     const selection = db
         .select({
-            row: appointments,
-            client: { displayName: client.displayName, status: client.status },
-            professional: {
-                displayName: professional.displayName,
-                status: professional.status,
-            },
-            isOtherSideVisible: sql<boolean>`${isVisibleTo(reader.id, otherId)}`,
+            ...getTableColumns(appointments),
+            client: personAt("client_id"),
+            professional: personAt("professional_id"),
+            isOtherSideVisible: isOtherSideVisibleTo(reader.id),
         })
         .from(appointments)
-        .innerJoin(client, eq(client.id, clientId))
-        .innerJoin(professional, eq(professional.id, professionalId))
         .where(where)
         .orderBy(order(startAt), order(id))
     const rows = await (limit ? selection.limit(limit) : selection)
-    return rows.map(({ row, ...people }) => {
-        const span = { start: row.startAt.getTime(), end: row.endAt.getTime() }
-        const hasStarted = row.startAt <= now
-        const current = currentState({ ...row, hasStarted })
-        const updatedAt = current === row.state ? row.updatedAt : row.startAt
-        return {
-            ...row,
-            ...toSlot(span, row.timeZone),
-            clientName: shownName(people.client, reader.language),
-            professionalName: shownName(people.professional, reader.language),
-            state: current,
-            hasStarted,
-            updatedAt: updatedAt.toISOString(),
-            side: row.clientId === reader.id ? "client" : "professional",
-            isOtherSideVisible: people.isOtherSideVisible,
-        }
-    })
+    return rows.map((row) => toAppointment(row, reader, now))
 }
 
 export async function readAppointment(

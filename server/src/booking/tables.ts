@@ -78,6 +78,9 @@ export const appointments = pgTable(
     (table) => [
         index().on(table.professionalId, table.startAt, table.id),
         index().on(table.clientId, table.startAt, table.id),
+        index("appointments_open_index")
+            .on(table.professionalId, table.startAt, table.id)
+            .where(sql`${table.state} in ('requested', 'confirmed')`),
         index("appointments_requested_index")
             .on(table.startAt)
             .where(sql`${table.state} = 'requested'`),

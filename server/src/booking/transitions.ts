@@ -11,8 +11,9 @@ import type { Db } from "../platform/database/types"
 import { ApiError, found } from "../platform/errors"
 import { isLapsed, isOpen } from "./conditions"
 import { announce } from "./notices"
-import { involves, readAppointment, type Reader } from "./reading"
+import { involves, readAppointment } from "./reading"
 import { type AppointmentRow, appointments } from "./tables"
+import type { Reader } from "./views"
 
 const SWEEP_BATCH = 200
 
@@ -62,7 +63,7 @@ export async function cancelLapsed(
     tx: Db,
     context: Context,
     now: Date,
-    scope: SQL,
+    scope: SQL | undefined,
 ): Promise<number> {
     const rows = await tx
         .update(appointments)

@@ -1,5 +1,5 @@
 import { reviewApi } from "@avalado/contract/reviews/endpoints"
-import { readerOf } from "../booking/feature"
+import { readerOf } from "../booking/views"
 import type { Feature } from "../platform/feature"
 import { idempotencyKeyOf } from "../platform/idempotency"
 import { listReviews, writeReview } from "./reviews"

@@ -44,7 +44,13 @@ test("Acceptance 6: a review is allowed once, after completion", async () => {
     await ok(professional.post(`/appointments/${id}/complete`))
     expect((await professional.post(path, PRAISE)).status).toBe(403)
     expect((await stranger.post(path, PRAISE)).status).toBe(404)
+    const card = async () =>
+        (await ok(stranger.get("/search?limit=50"))).items.find(
+            ({ userId }: { userId: string }) => userId === professional.id,
+        )
+    expect(await card()).toMatchObject({ ratingCount: 0 })
     const review = await ok(client.post(path, PRAISE))
+    expect(await card()).toMatchObject({ ratingAvg: 5, ratingCount: 1 })
     expect(review).toMatchObject({ ...PRAISE, authorName: "Carla Cliente" })
     expect(await client.post(path, PRAISE)).toMatchObject({
         status: 409,

@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next"
 import { goTo, useParams } from "../../navigation/navigate"
 import { ApiError } from "../../services/api/ApiError"
 import { showToast } from "../../store/overlayStore"
+import { useAskForNotifications } from "../chat/useAskForNotifications"
 import { useApiMutation } from "../useApiMutation"
 import type { CheckedForm } from "../useCheckedForm"
 import { useScreenForm } from "../useScreenForm"
@@ -42,6 +43,7 @@ export function useBookingFlow(services: Service[]): BookingFlow {
     const chosen = choice?.serviceId === service?.id ? choice?.slot : undefined
     const slot = service && (choice ? chosen : linked)
 
+    const askForNotifications = useAskForNotifications()
     const book = useApiMutation(appointmentApi.book, {
         invalidates: [...APPOINTMENT_READS, serviceApi.list],
     })
@@ -65,6 +67,7 @@ export function useBookingFlow(services: Service[]): BookingFlow {
             })
             showToast(t("book.sent"))
             goTo("Appointments", { list: "upcoming" })
+            askForNotifications()
         },
     })
 
