@@ -363,6 +363,7 @@ CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at"
 CREATE INDEX "users_closed_index" ON "users" USING btree ("status","closed_at","id") WHERE "users"."status" <> 'active' and "users"."erased_at" is null;--> statement-breakpoint
 CREATE INDEX "appointments_professional_id_start_at_id_index" ON "appointments" USING btree ("professional_id","start_at","id");--> statement-breakpoint
 CREATE INDEX "appointments_client_id_start_at_id_index" ON "appointments" USING btree ("client_id","start_at","id");--> statement-breakpoint
+CREATE INDEX "appointments_open_index" ON "appointments" USING btree ("professional_id","start_at","id") WHERE "appointments"."state" in ('requested', 'confirmed');--> statement-breakpoint
 CREATE INDEX "appointments_requested_index" ON "appointments" USING btree ("start_at") WHERE "appointments"."state" = 'requested';--> statement-breakpoint
 CREATE INDEX "services_professional_id_index" ON "services" USING btree ("professional_id");--> statement-breakpoint
 CREATE INDEX "conversation_members_list_index" ON "conversation_members" USING btree ("user_id","last_message_at","conversation_id");--> statement-breakpoint
