@@ -184,3 +184,34 @@ test("a late answer says why, and blocking a booked date warns", async ({
     await expect(page.getByText("Hours saved")).toBeVisible()
     expect(await times(client)).toEqual([])
 })
+
+test("a price changed under a client is shown before booking, and deleting keeps the appointment", async ({
+    server,
+    open,
+    openAnother,
+}) => {
+    const { professional, client } = await createPractice(server)
+    const phone = await openAnother(client, `pro/${professional.id}`)
+    await button(phone, "10:00").click()
+    await expect(button(phone, "Confirm booking")).toBeEnabled()
+    const desk = await open(professional, "services")
+    await desk.getByRole("button", { name: /Consulta/ }).click()
+    await desk.getByLabel("Price in pesos").fill("1 200")
+    await button(desk, "Save").click()
+    await expect(desk.getByRole("button", { name: /1,200/ })).toBeVisible()
+
+    await button(phone, "Confirm booking").click()
+    await expect(phone.getByText(/service has just changed/)).toBeVisible()
+    await expect(phone.getByRole("radio", { name: /1,200/ })).toBeVisible()
+    await times(phone).last().click()
+    await button(phone, "Confirm booking").click()
+    await expect(card(phone)).toContainText("10:00–11:00")
+
+    await desk.getByRole("button", { name: /Consulta/ }).click()
+    await desk.getByLabel("Service name").fill("A medias")
+    await button(desk, "Delete service").click()
+    await button(desk, "Delete service").last().click()
+    await expect(desk.getByText("You offer no services yet")).toBeVisible()
+    await phone.reload()
+    await expect(card(phone)).toContainText("Consulta")
+})

@@ -1,7 +1,6 @@
 import { appointmentApi } from "@avalado/contract/booking/endpoints"
 import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { Button } from "../../components/common/Button"
 import { EmptyState } from "../../components/common/EmptyState"
 import { IconButton } from "../../components/common/IconButton"
 import { Screen } from "../../components/common/Screen"
@@ -31,8 +30,8 @@ export function CalendarScreen(): ReactElement {
             actions={
                 <>
                     {!isList && (
-                        <Button
-                            variant="link"
+                        <IconButton
+                            icon="calendar-today-outline"
                             label={t("today")}
                             onPress={() => setDate(undefined)}
                         />

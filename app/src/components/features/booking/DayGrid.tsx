@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { useWindowDimensions, View } from "react-native"
-import { RADIUS, SIZE, SPACE } from "../../../config/theme/tokens"
+import { RADIUS, SIZE, SPACE, TYPE } from "../../../config/theme/tokens"
 import { useFormat } from "../../../hooks/useFormat"
 import { createStyles } from "../../../hooks/useTheme"
 import { AppText } from "../../common/AppText"
@@ -55,6 +55,7 @@ export function DayGrid({
                     color={isSelected ? "onFill" : "muted"}
                     numberOfLines={1}
                     maxFontSizeMultiplier={1.4}
+                    style={styles.weekday}
                 >
                     {format.date(date, "weekdayAbbreviation")}
                 </AppText>
@@ -96,6 +97,8 @@ const useStyles = createStyles(({ colors }) => ({
         paddingVertical: SPACE.sm,
         borderRadius: RADIUS.md,
     },
+    // Browsers ignore the multiplier above, and a column cannot grow.
+    weekday: { fontSize: Math.min(TYPE.caption.fontSize, 17) },
     selected: { backgroundColor: colors.fill },
     dot: { width: 6, height: 6, marginTop: 2, borderRadius: RADIUS.pill },
     marked: { backgroundColor: colors.accent },
