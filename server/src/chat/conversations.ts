@@ -11,7 +11,6 @@ import {
     type SQL,
     sql,
 } from "drizzle-orm"
-import { alias } from "drizzle-orm/pg-core"
 import { users } from "../accounts/tables"
 import { isVisibleTo } from "../accounts/visibility"
 import { releaseUploads } from "../media/attachments"
@@ -24,8 +23,6 @@ import { toMessage } from "./messages"
 import { conversations, members, messages } from "./tables"
 
 const URLS_PER_STATEMENT = 1000
-
-const peerMembers = alias(members, "peer_members")
 
 const peerColumns = {
     userId: users.id,
@@ -57,34 +54,43 @@ async function readConversations(
     condition: SQL | undefined,
     limit: number,
 ): Promise<Conversation[]> {
-    const rows = await context.db
-        .select({
-            member: members,
-            peer: peerColumns,
-            peerReadSeq: peerMembers.readSeq,
-            last: messages,
-        })
+    const { db } = context
+    // The page is cut first and the rest looked up by key: one flat join plans slowly and badly.
+    const page = db
+        .select()
         .from(members)
-        .innerJoin(conversations, eq(conversations.id, members.conversationId))
-        .innerJoin(
-            peerMembers,
-            and(
-                eq(peerMembers.conversationId, members.conversationId),
-                eq(peerMembers.userId, members.peerId),
-            ),
-        )
-        .innerJoin(
-            messages,
-            and(
-                eq(messages.conversationId, conversations.id),
-                eq(messages.seq, conversations.lastSeq),
-            ),
-        )
-        .innerJoin(users, eq(users.id, members.peerId))
-        .leftJoin(profiles, eq(profiles.userId, members.peerId))
         .where(and(isListedFor(userId), condition))
         .orderBy(desc(members.lastMessageAt), desc(members.conversationId))
         .limit(limit)
+        .as("page")
+    const latest = db
+        .select()
+        .from(messages)
+        .where(eq(messages.conversationId, page.conversationId))
+        .orderBy(desc(messages.seq))
+        .limit(1)
+        .as("latest")
+    const peerMark = db
+        .select({ seq: members.readSeq })
+        .from(members)
+        .where(
+            and(
+                eq(members.conversationId, page.conversationId),
+                eq(members.userId, page.peerId),
+            ),
+        )
+    const rows = await db
+        .select({
+            member: page._.selectedFields,
+            peer: peerColumns,
+            peerReadSeq: sql<number>`${peerMark}`,
+            last: latest._.selectedFields,
+        })
+        .from(page)
+        .crossJoinLateral(latest)
+        .innerJoin(users, eq(users.id, page.peerId))
+        .leftJoin(profiles, eq(profiles.userId, page.peerId))
+        .orderBy(desc(page.lastMessageAt), desc(page.conversationId))
     return rows.map(({ member, peer, peerReadSeq, last }) => ({
         id: member.conversationId,
         memberIds: [userId, peer.userId].sort(),
@@ -120,7 +126,11 @@ export async function readThread(
     userId: string,
     peerId: string,
 ): Promise<Thread> {
-    const isOurs = isBetween(userId, peerId)
+    const ours = context.db
+        .select({ id: conversations.id })
+        .from(conversations)
+        .where(isBetween(userId, peerId))
+    const isOurs = eq(members.conversationId, ours)
     const [conversation] = await readConversations(context, userId, isOurs, 1)
     if (conversation) return { peer: conversation.peer, conversation }
     const [peer] = await context.db

@@ -1,11 +1,21 @@
-import { and, eq } from "drizzle-orm"
+import { and, eq, sql } from "drizzle-orm"
 import type { Context } from "../platform/context"
+import { preparedOnce } from "../platform/database/prepared"
 import { type Hub, hubOf } from "../realtime/hub"
 import { createTurns } from "../realtime/turns"
 import { toMessage } from "./messages"
 import { conversationRead } from "./read"
 import { messageStored } from "./send"
 import { type MemberRow, members, messages } from "./tables"
+
+const messageWithMembers = preparedOnce((db) =>
+    db
+        .select({ message: messages, member: members })
+        .from(messages)
+        .innerJoin(members, eq(members.conversationId, messages.conversationId))
+        .where(eq(messages.id, sql.placeholder("id")))
+        .prepare("chat_deliver"),
+)
 
 function sendUpdate(hub: Hub, member: MemberRow): void {
     hub.send(member.userId, "conversation:update", {
@@ -18,11 +28,7 @@ function sendUpdate(hub: Hub, member: MemberRow): void {
 
 async function deliverMessage(context: Context, id: string): Promise<void> {
     const hub = hubOf(context)
-    const rows = await context.db
-        .select({ message: messages, member: members })
-        .from(messages)
-        .innerJoin(members, eq(members.conversationId, messages.conversationId))
-        .where(eq(messages.id, id))
+    const rows = await messageWithMembers(context.db).execute({ id })
     for (const { message, member } of rows) {
         hub.send(member.userId, "message:new", toMessage(context, message))
         sendUpdate(hub, member)

@@ -49,6 +49,8 @@ async function requireBothPresent(
             ),
         )
         .for("share")
+        .prepare("chat_present")
+        .execute()
     if (present.length < 2) throw new ApiError(commonErrors.not_found)
 }
 
@@ -70,6 +72,7 @@ async function limitNewChats(
     }
 }
 
+// The statements are named so that PostgreSQL plans each once per connection.
 async function store(
     tx: Db,
     context: Context,
@@ -93,7 +96,9 @@ async function store(
             .returning({
                 conversationId: conversations.id,
                 seq: conversations.lastSeq,
-            }),
+            })
+            .prepare("chat_next_seq")
+            .execute(),
     )
     // Read under the conversation's lock, so that times follow the order.
     const now = context.clock.now()
@@ -108,19 +113,22 @@ async function store(
         })
     }
     const id = newId()
-    await tx.insert(messages).values({
-        id,
-        conversationId,
-        seq,
-        senderId,
-        recipientId,
-        clientId,
-        text: text || null,
-        mediaUrl,
-        createdAt: now,
-    })
+    const message = tx.$with("message").as(
+        tx.insert(messages).values({
+            id,
+            conversationId,
+            seq,
+            senderId,
+            recipientId,
+            clientId,
+            text: text || null,
+            mediaUrl: mediaUrl ?? null,
+            createdAt: now,
+        }),
+    )
     const both = { conversationId, lastMessageAt: now }
     await tx
+        .with(message)
         .insert(members)
         .values([
             { ...both, userId: senderId, peerId: recipientId, unreadCount: 0 },
@@ -133,6 +141,8 @@ async function store(
                 unreadCount: sql`${members.unreadCount} + excluded.unread_count`,
             },
         })
+        .prepare("chat_store")
+        .execute()
     const memberIds = [senderId, recipientId]
     await publish(tx, messageStored, { id, conversationId, memberIds })
     await notify(tx, context, {

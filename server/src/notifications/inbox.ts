@@ -5,10 +5,22 @@ import {
     MOST_UNREAD,
     type Notice,
 } from "@avalado/contract/notifications/schemas"
-import { and, desc, eq, lte, ne, not, or, type SQL } from "drizzle-orm"
+import {
+    and,
+    desc,
+    eq,
+    lte,
+    ne,
+    not,
+    or,
+    type SQL,
+    sql,
+    type SQLWrapper,
+} from "drizzle-orm"
 import { alias } from "drizzle-orm/pg-core"
 import { users } from "../accounts/tables"
 import { isVisibleTo } from "../accounts/visibility"
+import { preparedOnce } from "../platform/database/prepared"
 import type { Db } from "../platform/database/types"
 import { found } from "../platform/errors"
 import { pastCursor, toPage } from "../platform/paging"
@@ -24,7 +36,7 @@ export interface NoticeRow {
 }
 
 /** Blocks hide message notices, but not those of existing appointments. */
-function isShownTo(userId: string): SQL | undefined {
+function isShownTo(userId: string | SQLWrapper): SQL | undefined {
     return and(
         eq(notifications.userId, userId),
         or(
@@ -34,12 +46,15 @@ function isShownTo(userId: string): SQL | undefined {
     )
 }
 
-export function readNotices(
+function selectNotices(
     db: Db,
-    userId: string,
     condition: SQL | undefined,
     limit: number,
-): Promise<NoticeRow[]> {
+): Promise<NoticeRow[]> & {
+    prepare(name: string): {
+        execute(values: { id: string }): Promise<NoticeRow[]>
+    }
+} {
     return db
         .select({
             notice: notifications,
@@ -55,9 +70,26 @@ export function readNotices(
                 ne(users.status, "deleted"),
             ),
         )
-        .where(and(isShownTo(userId), condition))
+        .where(condition)
         .orderBy(desc(notifications.createdAt), desc(notifications.id))
         .limit(limit)
+}
+
+const noticeById = preparedOnce((db) => {
+    const isThis = eq(notifications.id, sql.placeholder("id"))
+    return selectNotices(
+        db,
+        and(isThis, isShownTo(notifications.userId)),
+        1,
+    ).prepare("notice")
+})
+
+/** Undefined when it is gone, or hidden from its owner. */
+export async function readNotice(
+    db: Db,
+    id: string,
+): Promise<NoticeRow | undefined> {
+    return (await noticeById(db).execute({ id }))[0]
 }
 
 export function toNotice(
@@ -84,7 +116,7 @@ export async function listNotices(
     const { createdAt, id } = notifications
     const isPast = pastCursor(cursor, [createdAt, id], "newest_first")
     return toPage(
-        await readNotices(db, userId, isPast, limit + 1),
+        await selectNotices(db, and(isShownTo(userId), isPast), limit + 1),
         limit,
         ({ notice }) => [notice.createdAt, notice.id],
         (row) => toNotice(row, language),

@@ -53,7 +53,9 @@ export async function notify(
                 targetWhere: sql`kind = 'message'`,
                 set: { createdAt, isRead: false },
             })
-            .returning({ id: notifications.id }),
+            .returning({ id: notifications.id })
+            .prepare("notify")
+            .execute(),
     )
     if (mail && kind !== "message") {
         await tx

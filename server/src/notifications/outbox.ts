@@ -3,9 +3,8 @@ import { describeNotice } from "@avalado/contract/notifications/rules"
 import { eq, inArray, lte, sql } from "drizzle-orm"
 import { users } from "../accounts/tables"
 import type { Context } from "../platform/context"
-import { only } from "../platform/database/queries"
 import type { Mailer } from "../platform/messengers"
-import { readNotices, toNotice } from "./inbox"
+import { readNotice, toNotice } from "./inbox"
 import { noticeMails, notifications } from "./tables"
 
 const BATCH = 10
@@ -45,16 +44,16 @@ async function mailNotice(
     mail: Mailer,
     id: string,
 ): Promise<void> {
-    const isThis = eq(notifications.id, id)
     const [recipient] = await db
         .select({ user: users })
         .from(notifications)
         .innerJoin(users, eq(users.id, notifications.userId))
-        .where(isThis)
+        .where(eq(notifications.id, id))
     const user = recipient?.user
     if (!user?.email || !user.emailConfirmedAt) return
     if (user.status !== "active" || !user.notificationsEnabled) return
-    const row = only(await readNotices(db, user.id, isThis, 1))
+    const row = await readNotice(db, id)
+    if (!row) return
     const { language } = user
     const { title, body } = describeNotice(toNotice(row, language), language)
     await mail.send({
