@@ -1,14 +1,102 @@
 import type { ExpoConfig } from "expo/config"
 
+const APP_ID = process.env.APP_ID || "mx.avalado.app"
+const serverUrl = process.env.EXPO_PUBLIC_API_URL
+if (serverUrl && !/^https?:\/\/[^/\s]+\/*$/.test(serverUrl)) {
+    throw new Error(
+        "EXPO_PUBLIC_API_URL must be an address such as https://avalado.example",
+    )
+}
+
+// Expo reads this file alone, so these repeat the theme's `fill` and `page`.
+const TEAL = "#27758A"
+const PAGE = { light: "#FFFFFF", dark: "#323232" }
+const brand = (name: string): string => `./src/assets/brand/${name}.png`
+
+const PERMISSION_TEXTS = {
+    es: {
+        NSCameraUsageDescription:
+            "Avalado usa la cámara para fotografiar tu identificación y para las fotos que decidas compartir.",
+        NSPhotoLibraryUsageDescription:
+            "Avalado usa las fotos y los videos que elijas para tu identificación, tu perfil, tus publicaciones y tus mensajes.",
+    },
+    en: {
+        NSCameraUsageDescription:
+            "Avalado uses the camera to photograph your ID and for the photos you choose to share.",
+        NSPhotoLibraryUsageDescription:
+            "Avalado uses the photos and videos you choose for your ID, profile, posts and messages.",
+    },
+}
+
+// Expo's template and some libraries ask for these, and the app uses none.
+const UNUSED_PERMISSIONS = [
+    "DOWNLOAD_WITHOUT_NOTIFICATION",
+    "READ_MEDIA_IMAGES",
+    "SYSTEM_ALERT_WINDOW",
+]
+
 const config: ExpoConfig = {
     name: "Avalado",
     slug: "avalado",
     scheme: "avalado",
     version: "0.1.0",
     userInterfaceStyle: "automatic",
-    web: { bundler: "metro", output: "single", lang: "es" },
+    icon: brand("icon"),
+    locales: {
+        es: { ios: PERMISSION_TEXTS.es },
+        en: { ios: PERMISSION_TEXTS.en },
+    },
+    ios: {
+        bundleIdentifier: APP_ID,
+        supportsTablet: true,
+        infoPlist: { CFBundleDevelopmentRegion: "es" },
+    },
+    android: {
+        package: APP_ID,
+        // Chats and drafts stay out of the phone's cloud backup.
+        allowBackup: false,
+        adaptiveIcon: {
+            foregroundImage: brand("adaptive"),
+            monochromeImage: brand("adaptive"),
+            backgroundColor: TEAL,
+        },
+        blockedPermissions: UNUSED_PERMISSIONS.map(
+            (name) => `android.permission.${name}`,
+        ),
+    },
+    web: {
+        bundler: "metro",
+        output: "single",
+        lang: "es",
+        favicon: brand("favicon"),
+    },
     experiments: { baseUrl: "/app" },
-    plugins: ["@sentry/react-native/expo"],
+    plugins: [
+        "@sentry/react-native/expo",
+        [
+            "expo-image-picker",
+            {
+                cameraPermission: PERMISSION_TEXTS.es.NSCameraUsageDescription,
+                photosPermission:
+                    PERMISSION_TEXTS.es.NSPhotoLibraryUsageDescription,
+                microphonePermission: false,
+            },
+        ],
+        ["expo-secure-store", { faceIDPermission: false }],
+        ["expo-notifications", { icon: brand("notification"), color: TEAL }],
+        [
+            "expo-splash-screen",
+            {
+                image: brand("splash"),
+                imageWidth: 120,
+                backgroundColor: PAGE.light,
+                dark: {
+                    image: brand("splash-dark"),
+                    backgroundColor: PAGE.dark,
+                },
+            },
+        ],
+    ],
 }
 
 export default config

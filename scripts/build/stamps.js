@@ -7,14 +7,17 @@ import {
     statSync,
     writeFileSync,
 } from "node:fs"
-import { join, resolve } from "node:path"
+import { join, normalize, resolve } from "node:path"
 
 export const ROOT = resolve(import.meta.dirname, "../..")
 
 const NOT_SOURCE =
     /^(node_modules|dist|android|ios|__tests__|testing)$|\.test\.|\.tsbuildinfo$|^\.(?!env)/
+// The web build writes these beside its sources.
+const GENERATED = ["app/src/assets/web", "app/expo-env.d.ts"].map(normalize)
 
 function* sourceFiles(path) {
+    if (GENERATED.includes(path)) return
     if (!statSync(join(ROOT, path)).isDirectory()) return yield path
     for (const name of readdirSync(join(ROOT, path)).sort()) {
         if (!NOT_SOURCE.test(name)) yield* sourceFiles(join(path, name))

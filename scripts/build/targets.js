@@ -1,6 +1,4 @@
 import { spawnSync } from "node:child_process"
-import { join } from "node:path"
-import { precompress } from "./precompress.js"
 import { ROOT } from "./stamps.js"
 
 /** Quiet unless it fails. */
@@ -39,9 +37,6 @@ export const TARGETS = {
             .filter(([name]) => name.startsWith("EXPO_PUBLIC_"))
             .sort(),
         output: "app/dist",
-        async build() {
-            npm("run build:web --workspace app")
-            await precompress(join(ROOT, "app/dist"))
-        },
+        build: () => npm("run build:web --workspace app"),
     },
 }

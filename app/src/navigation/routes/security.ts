@@ -1,3 +1,7 @@
+import {
+    CONFIRMATION_PATH,
+    RESET_PATH,
+} from "@avalado/contract/accounts/recovery"
 import type { RouteTable } from "../routeTable"
 
 export type SecurityParams = {
@@ -7,15 +11,17 @@ export type SecurityParams = {
 
 export const securityRoutes: RouteTable<SecurityParams> = {
     PasswordReset: {
-        path: "reset-password",
+        path: RESET_PATH,
         isPublic: true,
         load: async () =>
-            (await import("../../screens/UnbuiltScreen")).UnbuiltScreen,
+            (await import("../../screens/security/PasswordResetScreen"))
+                .PasswordResetScreen,
     },
     EmailConfirm: {
-        path: "confirm-email",
+        path: CONFIRMATION_PATH,
         isPublic: true,
         load: async () =>
-            (await import("../../screens/UnbuiltScreen")).UnbuiltScreen,
+            (await import("../../screens/security/EmailConfirmScreen"))
+                .EmailConfirmScreen,
     },
 }
