@@ -19,5 +19,15 @@ export function createLog(settings: Settings): Logger {
     return pino({
         level: settings.LOG_LEVEL,
         serializers: { err: describeError },
+        hooks: {
+            // Given no message, pino would print the error's own.
+            logMethod(args, write) {
+                const [first, message] = args
+                const isBareError =
+                    message === undefined &&
+                    (first instanceof Error || "err" in Object(first))
+                write.apply(this, isBareError ? [first, "failed"] : args)
+            },
+        },
     })
 }

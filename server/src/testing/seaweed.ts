@@ -6,9 +6,9 @@ import { setTimeout as sleep } from "node:timers/promises"
 import {
     CreateBucketCommand,
     DeleteObjectCommand,
-    PutObjectCommand,
     S3Client,
 } from "@aws-sdk/client-s3"
+import { Upload } from "@aws-sdk/lib-storage"
 import { temporaryFolder } from "./databases"
 import { freePort } from "./ports"
 
@@ -32,9 +32,9 @@ async function waitUntilWritable(endpoint: string) {
             await client
                 .send(new CreateBucketCommand({ Bucket }))
                 .catch(() => {})
-            await client.send(
-                new PutObjectCommand({ ...probe, Body: Buffer.alloc(4096) }),
-            )
+            // A new store can take many seconds over its first upload in parts.
+            const Body = Buffer.alloc(11 * 2 ** 20)
+            await new Upload({ client, params: { ...probe, Body } }).done()
             await client.send(new DeleteObjectCommand(probe))
             return client.destroy()
         } catch (error) {

@@ -17,6 +17,8 @@ import type { Storage } from "./types"
 const AGENT = { keepAlive: true, maxSockets: Infinity }
 
 function createClient(settings: Settings): S3Client {
+    // It is about later releases of the client, and would break into the JSON log.
+    process.env.AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED = "true"
     return new S3Client({
         endpoint: settings.S3_ENDPOINT,
         region: settings.S3_REGION,
@@ -26,6 +28,7 @@ function createClient(settings: Settings): S3Client {
         },
         // What every compatible store understands.
         forcePathStyle: true,
+        expectContinueHeader: false,
         requestChecksumCalculation: "WHEN_REQUIRED",
         responseChecksumValidation: "WHEN_REQUIRED",
         // Two tries end within the app's 15 seconds.
