@@ -1,6 +1,6 @@
 import { expect, test } from "vitest"
 import { licenseKeyOf } from "./licenseNumbers"
-import { compareNames, isSameName } from "./names"
+import { compareNames, isSameName, withoutTitles } from "./names"
 
 test.each([
     ["Dra. María Núñez", "maria nunez", true],
@@ -33,4 +33,9 @@ test.each([
     ["aecem-012345", "AECEM12345"],
 ])("the license number %s compares as %s", (typed, key) => {
     expect(licenseKeyOf(typed)).toBe(key)
+})
+
+test("titles are dropped from a name as it was written", () => {
+    expect(withoutTitles("Mtra. C.P. Ma. Elena Núñez")).toBe("Ma. Elena Núñez")
+    expect(withoutTitles("Elena Núñez")).toBe("Elena Núñez")
 })

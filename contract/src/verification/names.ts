@@ -29,6 +29,15 @@ export function nameWordsOf(name: string): string[] {
     }
 }
 
+/** The name as it was written, from its first word that is no title. */
+export function withoutTitles(name: string): string {
+    const words = name.split(" ")
+    const start = words.findLastIndex((_, index) =>
+        isSameName(words.slice(index).join(" "), name),
+    )
+    return words.slice(start).join(" ")
+}
+
 /** False when a rename needs a new review. Case, accents and titles do not count. */
 export function isSameName(one: string, other: string): boolean {
     return nameWordsOf(one).join(" ") === nameWordsOf(other).join(" ")

@@ -75,11 +75,17 @@ test("an ID photo goes on its uploader's identity and nowhere else", async () =>
             asPassport(await uploadImage(person, "avatar")),
         ),
         await person.put("/me/profile", { ...profile, photoUrl: url }),
+        await person.post("/posts", {
+            surface: "feed",
+            type: "image",
+            mediaUrl: url,
+        }),
     ]
     expect(refusals.map(({ body }) => Object.keys(body.fields))).toEqual([
         ["docUrls.0"],
         ["docUrls.0"],
         ["photoUrl"],
+        ["mediaUrl"],
     ])
     await ok(person.post("/credentials", asPassport(url)))
 })

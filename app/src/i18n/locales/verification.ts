@@ -59,7 +59,6 @@ export const verification = defineTexts({
             addLicense: "Agregar cédula",
             addAnother: "Agregar otra cédula",
             renew: "Actualizar identificación",
-            sentOn: "Enviada el {{date}}.",
             identityNext: "Una persona comparará las fotos con tu perfil.",
             licenseNext: "Una persona la buscará en el registro nacional.",
             afterIdentity:
@@ -81,22 +80,16 @@ export const verification = defineTexts({
         },
         submit: "Enviar a revisión",
         submitted: "Enviada a revisión",
-        goHome: "Ir al inicio",
         badge: {
             section: "Credenciales",
             identity: "Identidad verificada",
             license: "Cédula verificada",
-            licenses: "{{total}} cédulas",
             identityLine: "Identificación oficial",
             identityChecked:
                 "Una persona de nuestro equipo revisó una identificación oficial vigente y confirmó que corresponde al nombre de este perfil.",
             licenseChecked:
                 "Una persona de nuestro equipo buscó esta cédula en el Registro Nacional de Profesionistas y confirmó que pertenece a quien mostró la identificación.",
             checkedOn: "Fecha de revisión",
-            none: "Nuestro equipo aún no ha confirmado la identidad ni la cédula de esta persona.",
-            noLicense:
-                "Nuestro equipo aún no ha confirmado una cédula de {{profession}} para esta persona.",
-            manage: "Ver mi verificación",
             backed: "Con cédula verificada",
             declared: "Declaradas por su titular, sin verificar",
             specialties: "Especialidades",
@@ -104,7 +97,8 @@ export const verification = defineTexts({
         registry: {
             copy: "Copiar número",
             copied: "Número copiado",
-            open: "Abrir el registro",
+            notCopied: "No se pudo copiar el número.",
+            open: "Abrir registro",
         },
     },
     en: {
@@ -162,7 +156,6 @@ export const verification = defineTexts({
             addLicense: "Add license",
             addAnother: "Add another license",
             renew: "Update ID",
-            sentOn: "Sent on {{date}}.",
             identityNext: "A person will compare the photos with your profile.",
             licenseNext: "A person will look it up in the national registry.",
             afterIdentity:
@@ -184,22 +177,16 @@ export const verification = defineTexts({
         },
         submit: "Send for review",
         submitted: "Sent for review",
-        goHome: "Go to Home",
         badge: {
             section: "Credentials",
             identity: "Identity verified",
             license: "License verified",
-            licenses: "{{total}} licenses",
             identityLine: "Official ID",
             identityChecked:
                 "A person on our team examined a valid official ID and confirmed that it belongs to the name on this profile.",
             licenseChecked:
                 "A person on our team looked this license up in the National Registry of Professionals and confirmed that it belongs to the holder of the ID.",
             checkedOn: "Checked on",
-            none: "Our team has not yet confirmed this person’s identity or license.",
-            noLicense:
-                "Our team has not yet confirmed a license as {{profession}} for this person.",
-            manage: "See my verification",
             backed: "Backed by a verified license",
             declared: "Self-declared, not verified",
             specialties: "Specialties",
@@ -207,7 +194,8 @@ export const verification = defineTexts({
         registry: {
             copy: "Copy number",
             copied: "Number copied",
-            open: "Open the registry",
+            notCopied: "The number could not be copied.",
+            open: "Open registry",
         },
     },
 })

@@ -4,7 +4,7 @@ export type VerificationParams = {
     Verification: undefined
     IdentityCapture: undefined
     LicenseForm: { credentialId?: string } | undefined
-    StaffQueue: { professionalId?: string } | undefined
+    StaffQueue: undefined
     StaffCase: { professionalId: string }
 }
 
@@ -12,26 +12,31 @@ export const verificationRoutes: RouteTable<VerificationParams> = {
     Verification: {
         path: "verification",
         load: async () =>
-            (await import("../../screens/UnbuiltScreen")).UnbuiltScreen,
+            (await import("../../screens/verification/VerificationScreen"))
+                .VerificationScreen,
     },
     IdentityCapture: {
         path: "verification/identity",
         load: async () =>
-            (await import("../../screens/UnbuiltScreen")).UnbuiltScreen,
+            (await import("../../screens/verification/IdentityCaptureScreen"))
+                .IdentityCaptureScreen,
     },
     LicenseForm: {
         path: "verification/license",
         load: async () =>
-            (await import("../../screens/UnbuiltScreen")).UnbuiltScreen,
+            (await import("../../screens/verification/LicenseFormScreen"))
+                .LicenseFormScreen,
     },
     StaffQueue: {
         path: "staff/cases",
         load: async () =>
-            (await import("../../screens/UnbuiltScreen")).UnbuiltScreen,
+            (await import("../../screens/staff/StaffQueueScreen"))
+                .StaffQueueScreen,
     },
     StaffCase: {
         path: "staff/cases/:professionalId",
         load: async () =>
-            (await import("../../screens/UnbuiltScreen")).UnbuiltScreen,
+            (await import("../../screens/staff/StaffCaseScreen"))
+                .StaffCaseScreen,
     },
 }

@@ -1,4 +1,66 @@
-import type { ProfileSlot } from "../profiles/ProfileSlot"
+import {
+    professionLabel,
+    specialtyLabel,
+} from "@avalado/contract/profiles/professions"
+import type { Badge } from "@avalado/contract/verification/badges"
+import { type ReactElement, useState } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import { useLanguage } from "../../../hooks/useLanguage"
+import { Icon } from "../../common/Icon"
+import { ListRow } from "../../common/ListRow"
+import { Section } from "../../common/Section"
+import type { ProfileSlotProps } from "../profiles/ProfileSlot"
+import { BadgeSheet } from "./BadgeSheet"
+import { KIND_ICONS } from "./kindIcons"
 
-/** The profile's section of badges, with its heading. */
-export const BadgesSection: ProfileSlot = () => null
+export function BadgesSection({
+    profile,
+}: ProfileSlotProps): ReactElement | null {
+    const { t } = useTranslation("verification")
+    const language = useLanguage()
+    const [opened, setOpened] = useState<Badge>()
+    if (profile.badges.length === 0) return null
+
+    function titleOf({ profession, specialty }: Badge): string {
+        if (!profession) return t("badge.identity")
+        const name = professionLabel(profession, language)
+        return specialty
+            ? `${name} · ${specialtyLabel(specialty, language)}`
+            : name
+    }
+
+    return (
+        <Section title={t("badge.section")}>
+            <View>
+                {profile.badges.map((badge) => (
+                    <ListRow
+                        key={badge.licenseNumber ?? badge.kind}
+                        testID="badge"
+                        leading={
+                            <Icon
+                                name={KIND_ICONS[badge.kind]}
+                                size={32}
+                                color="success"
+                            />
+                        }
+                        title={titleOf(badge)}
+                        subtitle={
+                            badge.licenseNumber
+                                ? `${t("numbered", { number: badge.licenseNumber })} · ${badge.institution}`
+                                : t("badge.identityLine")
+                        }
+                        trailing={<Icon name="chevron-right" color="muted" />}
+                        onPress={() => setOpened(badge)}
+                    />
+                ))}
+            </View>
+            {opened && (
+                <BadgeSheet
+                    badge={opened}
+                    onClose={() => setOpened(undefined)}
+                />
+            )}
+        </Section>
+    )
+}

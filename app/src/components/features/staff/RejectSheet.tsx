@@ -1,0 +1,148 @@
+import { complaint, REQUIRED } from "@avalado/contract/core/issues"
+import type { ReviewedCredential } from "@avalado/contract/verification/cases"
+import { rejectionInput } from "@avalado/contract/verification/decisions"
+import {
+    MESSAGE_LENGTH,
+    REASONS_BY_KIND,
+    type RejectReason,
+} from "@avalado/contract/verification/rules"
+import { reviewApi } from "@avalado/contract/verification/staffEndpoints"
+import type { ReactElement } from "react"
+import { useTranslation } from "react-i18next"
+import { View } from "react-native"
+import type { Desk } from "../../../hooks/staff/useCaseDesk"
+import { useCheckedForm } from "../../../hooks/useCheckedForm"
+import { useCredentialLook } from "../../../hooks/verification/useCredentialLook"
+import { callApi } from "../../../services/api/client"
+import { showToast } from "../../../store/overlayStore"
+import { saveReviewDraft } from "../../../store/reviewStore"
+import { AppText } from "../../common/AppText"
+import { Button } from "../../common/Button"
+import { InlineAlert } from "../../common/InlineAlert"
+import { ListRow } from "../../common/ListRow"
+import { Sheet } from "../../common/Sheet"
+import { TextField } from "../../common/TextField"
+
+interface RejectSheetProps {
+    desk: Desk
+    credential: ReviewedCredential
+    likelyReason?: RejectReason
+    onClose: () => void
+}
+
+// "Another reason" alone would leave the applicant with nothing to fix.
+const rejectionSchema = rejectionInput.refine(
+    ({ reason, message }) => reason !== "other" || !!message,
+    complaint(REQUIRED, ["message"]),
+)
+
+export function RejectSheet({
+    desk,
+    credential,
+    likelyReason,
+    onClose,
+}: RejectSheetProps): ReactElement {
+    const { t } = useTranslation(["staff", "verification"])
+    const { id, kind, state } = credential
+    const { title } = useCredentialLook()(credential)
+    const verb = state === "approved" ? "revoke" : "reject"
+    const form = useCheckedForm({
+        schema: rejectionSchema,
+        defaults: {
+            reason: (likelyReason ?? "") as RejectReason | "",
+            message: "",
+            note: "",
+        },
+        toInput: (values) => ({
+            ...values,
+            version: desk.version,
+            seenState: state,
+        }),
+        async onSubmit(body) {
+            await desk.act(() =>
+                callApi(reviewApi.reject, { params: { id }, body }),
+            )
+            saveReviewDraft(id)
+            onClose()
+            showToast(t(`decision.${verb}.done`))
+            await desk.advance()
+        },
+    })
+    const reason = form.field("reason")
+
+    async function close(): Promise<void> {
+        const { message, note } = form.values
+        if (!(message || note) || (await form.mayDiscard())) onClose()
+    }
+
+    return (
+        <Sheet
+            title={t(`decision.${verb}.title`, { name: title })}
+            isOpen
+            onClose={close}
+            footer={
+                <>
+                    <InlineAlert
+                        tone="danger"
+                        message={form.error ?? reason.error}
+                    />
+                    <Button
+                        variant="danger"
+                        label={t(`decision.${verb}.confirm`)}
+                        onPress={form.submit}
+                    />
+                </>
+            }
+        >
+            {verb === "revoke" && (
+                <InlineAlert
+                    tone="warning"
+                    message={t(`decision.revoke.${kind}`)}
+                />
+            )}
+            {reason.value ? (
+                <>
+                    <ListRow
+                        isSelected
+                        title={t(`verification:reason.${reason.value}`)}
+                        subtitle={t("decision.theyRead", {
+                            remedy: t(`verification:remedy.${reason.value}`),
+                        })}
+                        trailing={
+                            <AppText variant="label" color="accentText">
+                                {t("decision.changeReason")}
+                            </AppText>
+                        }
+                        onPress={() => reason.onChange("")}
+                    />
+                    <TextField
+                        {...form.field("message")}
+                        label={t("decision.message")}
+                        isOptional={reason.value !== "other"}
+                        limit={MESSAGE_LENGTH}
+                        multiline
+                    />
+                    <TextField
+                        {...form.field("note")}
+                        label={t("decision.note")}
+                        hint={t("decision.noteHint")}
+                        isOptional
+                        limit={MESSAGE_LENGTH}
+                        multiline
+                    />
+                </>
+            ) : (
+                <View role="radiogroup" aria-label={t("decision.reason")}>
+                    {REASONS_BY_KIND[kind].map((code) => (
+                        <ListRow
+                            key={code}
+                            role="radio"
+                            title={t(`verification:reason.${code}`)}
+                            onPress={() => reason.onChange(code)}
+                        />
+                    ))}
+                </View>
+            )}
+        </Sheet>
+    )
+}

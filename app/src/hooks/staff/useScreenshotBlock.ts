@@ -1,0 +1,1 @@
+export { usePreventScreenCapture as useScreenshotBlock } from "expo-screen-capture"

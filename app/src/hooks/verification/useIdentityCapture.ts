@@ -1,0 +1,123 @@
+import { profileApi } from "@avalado/contract/profiles/endpoints"
+import { credentialApi } from "@avalado/contract/verification/endpoints"
+import {
+    type IdPage,
+    type IdType,
+    pagesOf,
+} from "@avalado/contract/verification/rules"
+import { useNavigation } from "@react-navigation/native"
+import { useRef, useState } from "react"
+import { useTranslation } from "react-i18next"
+import { leaveForVerification } from "../../navigation/leaveForVerification"
+import { hasCode } from "../../services/api/ApiError"
+import type { PickedFile } from "../../services/media/PickedFile"
+import { uploadFile } from "../../services/media/uploadFile"
+import { useIdentityDraftStore } from "../../store/identityDraftStore"
+import { showToast } from "../../store/overlayStore"
+import { type KeptFile, useKeptFile } from "../media/useKeptFile"
+import { useApiMutation } from "../useApiMutation"
+import { useApiQuery } from "../useApiQuery"
+
+export interface PageDraft extends KeptFile {
+    page: IdPage
+    isOptional: boolean
+}
+
+export interface IdentityCapture {
+    idType: IdType
+    pages: PageDraft[]
+    /** After a try to send, missing photos are pointed out. */
+    wasTried: boolean
+    progress: { current: number; total: number; share: number } | null
+    failure: unknown
+    submit: () => Promise<void>
+}
+
+export function useIdentityCapture(): IdentityCapture {
+    const { t } = useTranslation("verification")
+    const navigation = useNavigation()
+    const rejected = useApiQuery(
+        credentialApi.mine,
+        {},
+    ).data?.credentials.findLast(
+        ({ kind, state }) => kind === "identity" && state === "rejected",
+    )
+    const idType =
+        useIdentityDraftStore((draft) => draft.idType) ??
+        rejected?.idType ??
+        "ine"
+    const kept = {
+        front: useKeptFile("id.front"),
+        back: useKeptFile("id.back"),
+        selfie: useKeptFile("id.selfie"),
+    }
+    const pages = pagesOf(idType).map((page) => ({
+        ...kept[page],
+        page,
+        isOptional:
+            page === "selfie" && rejected?.rejectReason !== "selfie_required",
+    }))
+    const submission = useApiMutation(credentialApi.submit, {
+        invalidates: [credentialApi.mine, profileApi.read],
+    })
+    // Retry sends only the photos that did not arrive.
+    const uploaded = useRef(new Map<string, string>())
+    const [wasTried, setWasTried] = useState(false)
+    const [progress, setProgress] = useState<IdentityCapture["progress"]>(null)
+    const [failure, setFailure] = useState<unknown>()
+
+    async function uploadAll(files: PickedFile[]): Promise<string[]> {
+        const total = files.length
+        for (const [index, file] of files.entries()) {
+            const onProgress = (part: number): void =>
+                setProgress({
+                    current: index + 1,
+                    total,
+                    share: (index + part) / total,
+                })
+            onProgress(0)
+            if (uploaded.current.has(file.uri)) continue
+            const { url } = await uploadFile(file, "id_document", {
+                onProgress,
+            })
+            uploaded.current.set(file.uri, url)
+        }
+        return files.map(({ uri }) => uploaded.current.get(uri)!)
+    }
+
+    async function discard(): Promise<void> {
+        setWasTried(false)
+        setFailure(undefined)
+        await Promise.all(Object.values(kept).map((each) => each.forget()))
+    }
+
+    async function submit(): Promise<void> {
+        setWasTried(true)
+        setFailure(undefined)
+        if (pages.some(({ file, isOptional }) => !file && !isOptional)) {
+            return showToast(t("capture.incomplete"), { isError: true })
+        }
+        try {
+            const docUrls = await uploadAll(
+                pages.flatMap(({ file }) => file ?? []),
+            )
+            await submission.run({
+                body: { kind: "identity", idType, docUrls },
+            })
+            showToast(t("submitted"))
+            if (navigation.isFocused()) leaveForVerification()
+            await discard()
+            useIdentityDraftStore.setState(
+                useIdentityDraftStore.getInitialState(),
+            )
+        } catch (error) {
+            // An upload that waited too long is gone from the server.
+            if (hasCode(error, "invalid_input")) uploaded.current.clear()
+            setFailure(error)
+        } finally {
+            setProgress(null)
+        }
+    }
+
+    return { idType, pages, wasTried, progress, failure, submit }
+}
