@@ -6,8 +6,7 @@ import { AppText } from "../components/common/AppText"
 import { CountBadge } from "../components/common/CountBadge"
 import { Icon, type IconName } from "../components/common/Icon"
 import { Touchable } from "../components/common/Touchable"
-import { TEXT_SCALE } from "../config/theme/fonts"
-import { SIZE, TYPE } from "../config/theme/tokens"
+import { SIZE } from "../config/theme/tokens"
 import { useUnreadChats } from "../hooks/chat/useUnreadChats"
 import { useUnreadNotifications } from "../hooks/chat/useUnreadNotifications"
 import { useGlide } from "../hooks/useGlide"
@@ -94,7 +93,6 @@ export function TabBar({
                                 color={isCurrent ? "accentText" : "muted"}
                                 numberOfLines={1}
                                 maxFontSizeMultiplier={1.2}
-                                style={styles.label}
                             >
                                 {label}
                             </AppText>
@@ -125,12 +123,6 @@ const useStyles = createStyles(({ colors }) => ({
         justifyContent: "center",
         gap: 2,
         minHeight: SIZE.tabBar,
-    },
-    // Five labels share the width, so they cannot follow large text all the way.
-    label: {
-        fontSize:
-            (TYPE.caption.fontSize / TEXT_SCALE) * Math.min(TEXT_SCALE, 1.2),
-        lineHeight: 18,
     },
     line: {
         position: "absolute",

@@ -13,11 +13,13 @@ export function Checkbox({
     error,
     hint,
     isDisabled,
+    focusRef,
 }: FieldProps<boolean>): ReactElement {
     const idleColor = error ? "danger" : "muted"
     return (
         <FieldFrame error={error} hint={hint}>
             <Touchable
+                ref={focusRef}
                 role="checkbox"
                 aria-checked={value}
                 aria-label={label}

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
-import { useWindowDimensions, View } from "react-native"
-import { TEXT_SCALE } from "../../config/theme/fonts"
+import { View } from "react-native"
 import { RADIUS, SPACE } from "../../config/theme/tokens"
+import { useTextRoom } from "../../hooks/useTextRoom"
 import { createStyles } from "../../hooks/useTheme"
 import { AppText } from "./AppText"
 import { FieldFrame, type FieldProps } from "./FieldFrame"
@@ -31,9 +31,7 @@ export function ChoiceTiles<Value extends string | number | boolean>({
     ...frame
 }: ChoiceTilesProps<Value>): ReactElement {
     const styles = useStyles()
-    const { width, fontScale } = useWindowDimensions()
-    const isPaired =
-        columns === 2 && width / fontScale / TEXT_SCALE >= TWO_COLUMN_WIDTH
+    const isPaired = useTextRoom() >= TWO_COLUMN_WIDTH && columns === 2
     return (
         <FieldFrame {...frame} label={isLabelHidden ? undefined : label}>
             <View role="radiogroup" aria-label={label} style={styles.grid}>

@@ -1,5 +1,5 @@
 import { CODE_LENGTH } from "@avalado/contract/accounts/schemas"
-import { type ReactElement, type Ref, useState } from "react"
+import { type ReactElement, useState } from "react"
 import { TextInput, View } from "react-native"
 import OtpCells from "react-native-otp-textinput"
 import { FONTS, RADIUS, SIZE, SPACE } from "../../config/theme/tokens"
@@ -7,7 +7,6 @@ import { createStyles, useTheme } from "../../hooks/useTheme"
 import { FieldFrame, type FieldProps } from "./FieldFrame"
 
 interface CodeFieldProps extends FieldProps<string> {
-    focusRef?: Ref<TextInput>
     autoFocus?: boolean
     onSubmitEditing?: () => void
 }

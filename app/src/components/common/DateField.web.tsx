@@ -12,6 +12,7 @@ export function DateField({
     min,
     max = "2199-12-31",
     isDisabled,
+    focusRef,
     ...frame
 }: DateFieldProps): ReactElement {
     const { colors } = useTheme()
@@ -39,6 +40,7 @@ export function DateField({
                 ]}
             >
                 <input
+                    ref={focusRef}
                     type="date"
                     aria-label={frame.label}
                     aria-invalid={!!frame.error}

@@ -12,6 +12,8 @@ export interface FieldProps<Value> {
     hint?: string
     isOptional?: boolean
     isDisabled?: boolean
+    /** Lets a form move to the first field that is wrong. */
+    focusRef?: (input: { focus(): void } | null) => void
 }
 
 interface FieldFrameProps extends Partial<

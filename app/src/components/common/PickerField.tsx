@@ -25,6 +25,7 @@ export function PickerField({
     icon = "chevron-down",
     onPress,
     isDisabled,
+    focusRef,
     ...frame
 }: PickerFieldProps): ReactElement {
     const { t } = useTranslation()
@@ -32,6 +33,7 @@ export function PickerField({
     return (
         <FieldFrame {...frame}>
             <Touchable
+                ref={focusRef}
                 aria-label={text ? `${frame.label}: ${text}` : frame.label}
                 onPress={onPress}
                 isDisabled={isDisabled}

@@ -1,10 +1,14 @@
 import type { ReactElement, ReactNode } from "react"
-import { StyleSheet } from "react-native"
+import { StyleSheet, useWindowDimensions } from "react-native"
+import { TEXT_SCALE } from "../../config/theme/fonts"
 import { SIZE, SPACE, TYPE } from "../../config/theme/tokens"
-import { AppText } from "./AppText"
+import { AppText, MOST_TITLE_SCALE } from "./AppText"
 import { BackButton, useHasBack } from "./BackButton"
 import { Row } from "./Row"
 import { Stack } from "./Stack"
+
+// The average letter of bold Inter, as a share of the font size.
+const LETTER_WIDTH = 0.58
 
 export interface ScreenHeaderProps {
     title: string
@@ -20,17 +24,27 @@ export function ScreenHeader({
     leading,
     actions,
 }: ScreenHeaderProps): ReactElement {
-    const hasBack = useHasBack()
+    const variant = useHasBack() ? "subtitle" : "title"
+    const { fontScale, width } = useWindowDimensions()
+    // The actions move to a line of their own before a word of the title has to break.
+    const scale =
+        Math.min(fontScale * TEXT_SCALE, MOST_TITLE_SCALE) / TEXT_SCALE
+    const longestWord = Math.max(...title.split(" ").map((word) => word.length))
+    const room = {
+        minWidth: Math.min(
+            longestWord * TYPE[variant].fontSize * scale * LETTER_WIDTH,
+            width / 2,
+        ),
+    }
     return (
-        <Row inset style={styles.header}>
+        <Row inset wrap style={styles.header}>
             <BackButton style={styles.back} />
             {leading}
-            <Stack gap="none" style={styles.titles}>
+            <Stack grow gap="none" style={room}>
                 <AppText
-                    variant="title"
-                    numberOfLines={2}
-                    maxFontSizeMultiplier={1.4}
-                    style={hasBack && styles.nested}
+                    variant={variant}
+                    numberOfLines={3}
+                    maxFontSizeMultiplier={MOST_TITLE_SCALE}
                 >
                     {title}
                 </AppText>
@@ -50,13 +64,13 @@ export function ScreenHeader({
 }
 
 const styles = StyleSheet.create({
-    header: { minHeight: SIZE.tabBar + SPACE.xs, paddingVertical: SPACE.sm },
+    header: {
+        minHeight: SIZE.tabBar + SPACE.xs,
+        alignContent: "center",
+        rowGap: 0,
+        paddingVertical: SPACE.sm,
+    },
     // Pulls the icons, not their 44-wide targets, into line with the margins.
     back: { marginLeft: -10, marginRight: -SPACE.xs },
-    actions: { flexShrink: 1, marginRight: -SPACE.sm },
-    titles: { flexGrow: 1, flexShrink: 1 },
-    nested: {
-        fontSize: TYPE.title.fontSize * 0.8,
-        lineHeight: TYPE.title.lineHeight * 0.8,
-    },
+    actions: { maxWidth: "100%", marginLeft: "auto", marginRight: -SPACE.sm },
 })

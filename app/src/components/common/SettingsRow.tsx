@@ -1,6 +1,7 @@
 import type { ReactElement } from "react"
 import { SIZE, SPACE } from "../../config/theme/tokens"
 import type { PressHandler } from "../../hooks/usePress"
+import { useIsCramped } from "../../hooks/useTextRoom"
 import { createStyles } from "../../hooks/useTheme"
 import { AppText } from "./AppText"
 import { CountBadge } from "./CountBadge"
@@ -36,6 +37,7 @@ export function SettingsRow({
     onPress,
 }: SettingsRowProps): ReactElement {
     const styles = useStyles()
+    const hasIcons = !useIsCramped()
     const isSwitch = isOn !== undefined
     return (
         <Touchable
@@ -45,11 +47,13 @@ export function SettingsRow({
             isDisabled={isDisabled}
             style={styles.row}
         >
-            <Icon
-                name={icon}
-                size={22}
-                color={isDestructive ? "danger" : "accent"}
-            />
+            {hasIcons && (
+                <Icon
+                    name={icon}
+                    size={22}
+                    color={isDestructive ? "danger" : "accent"}
+                />
+            )}
             <Stack grow gap="none">
                 <Row wrap justify="space-between" style={styles.line}>
                     <AppText color={isDestructive ? "danger" : "text"}>
@@ -69,7 +73,7 @@ export function SettingsRow({
             </Stack>
             <CountBadge count={count} />
             {isSwitch && <SwitchTrack isOn={isOn} />}
-            {!isSwitch && !isDestructive && (
+            {hasIcons && !isSwitch && !isDestructive && (
                 <Icon name="chevron-right" size={20} color="muted" />
             )}
         </Touchable>

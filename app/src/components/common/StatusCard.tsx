@@ -3,6 +3,7 @@ import { View } from "react-native"
 import { type Tone, TONE_INKS } from "../../config/theme/palettes"
 import { RADIUS, SPACE } from "../../config/theme/tokens"
 import type { PressHandler } from "../../hooks/usePress"
+import { useIsCramped } from "../../hooks/useTextRoom"
 import { createStyles, useTheme } from "../../hooks/useTheme"
 import { AppText } from "./AppText"
 import { Icon, type IconName } from "./Icon"
@@ -33,13 +34,14 @@ export function StatusCard({
     testID,
 }: StatusCardProps): ReactElement {
     const styles = useStyles()
+    const hasIcons = !useIsCramped()
     const ink = TONE_INKS[tone]
     const outline = {
         borderColor: useTheme().colors[tone === "neutral" ? "outline" : ink],
     }
     const head = (
         <>
-            <Icon name={icon} size={36} color={ink} />
+            {hasIcons && <Icon name={icon} size={36} color={ink} />}
             <Stack grow gap="none" style={styles.lines}>
                 <AppText variant="strong">{title}</AppText>
                 {!!subtitle && (

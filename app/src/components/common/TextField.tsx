@@ -8,7 +8,7 @@ import { IconButton } from "./IconButton"
 
 interface TextFieldProps
     extends
-        Omit<FieldProps<string>, "value">,
+        Omit<FieldProps<string>, "value" | "focusRef">,
         Omit<TextInputProps, "value" | "onChange" | "onChangeText"> {
     value: string | null | undefined
     focusRef?: Ref<TextInput>

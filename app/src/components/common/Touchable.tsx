@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from "react"
+import type { ReactElement, ReactNode, Ref } from "react"
 import {
     Pressable,
     type PressableProps,
     type StyleProp,
     StyleSheet,
+    type View,
     type ViewStyle,
 } from "react-native"
 import { type PressHandler, usePress } from "../../hooks/usePress"
@@ -14,6 +15,7 @@ export interface TouchableProps extends Omit<
 > {
     onPress?: PressHandler
     isDisabled?: boolean
+    ref?: Ref<View>
     style?: StyleProp<ViewStyle>
     children?: ReactNode
 }

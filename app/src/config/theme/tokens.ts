@@ -53,6 +53,8 @@ function typeStyle(
 
 export const TYPE = {
     title: typeStyle("bold", 26, 32),
+    /** The title of a screen that has Back. */
+    subtitle: typeStyle("bold", 21, 26),
     heading: typeStyle("bold", 18, 24),
     strong: typeStyle("semibold", 16, 22),
     body: typeStyle("regular", 16, 23),

@@ -18,7 +18,7 @@ export function Brand(): ReactElement {
     return (
         <Stack gap="xs" align="center" style={margins}>
             <View style={styles.mark}>
-                <Icon name="check-decagram" size={48} />
+                <Icon name="shield-check" size={44} color="onFill" />
             </View>
             <AppText variant="title">Avalado</AppText>
             <AppText color="muted" align="center">
@@ -32,7 +32,7 @@ const useStyles = createStyles(({ colors }) => ({
     mark: {
         marginBottom: SPACE.xs,
         padding: SPACE.ms,
-        borderRadius: RADIUS.pill,
-        backgroundColor: colors.pale,
+        borderRadius: RADIUS.sheet,
+        backgroundColor: colors.fill,
     },
 }))
