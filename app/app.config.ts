@@ -15,12 +15,16 @@ const brand = (name: string): string => `./src/assets/brand/${name}.png`
 
 const PERMISSION_TEXTS = {
     es: {
+        NSMicrophoneUsageDescription:
+            "Avalado usa el micrófono solo cuando grabas un video para publicarlo.",
         NSCameraUsageDescription:
             "Avalado usa la cámara para fotografiar tu identificación y para las fotos que decidas compartir.",
         NSPhotoLibraryUsageDescription:
             "Avalado usa las fotos y los videos que elijas para tu identificación, tu perfil, tus publicaciones y tus mensajes.",
     },
     en: {
+        NSMicrophoneUsageDescription:
+            "Avalado uses the microphone only when you record a video to publish.",
         NSCameraUsageDescription:
             "Avalado uses the camera to photograph your ID and for the photos you choose to share.",
         NSPhotoLibraryUsageDescription:
@@ -72,14 +76,18 @@ const config: ExpoConfig = {
     },
     experiments: { baseUrl: "/app" },
     plugins: [
-        "@sentry/react-native/expo",
+        // It makes a release build upload source maps, which fails without Sentry.
+        ...(process.env.EXPO_PUBLIC_SENTRY_DSN
+            ? ["@sentry/react-native/expo"]
+            : []),
         [
             "expo-image-picker",
             {
                 cameraPermission: PERMISSION_TEXTS.es.NSCameraUsageDescription,
                 photosPermission:
                     PERMISSION_TEXTS.es.NSPhotoLibraryUsageDescription,
-                microphonePermission: false,
+                microphonePermission:
+                    PERMISSION_TEXTS.es.NSMicrophoneUsageDescription,
             },
         ],
         ["expo-secure-store", { faceIDPermission: false }],
