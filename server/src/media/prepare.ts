@@ -1,6 +1,8 @@
+import { Readable } from "node:stream"
 import { mediaErrors } from "@avalado/contract/media/errors"
 import { isTooLong, type MediaPurpose } from "@avalado/contract/media/rules"
 import { ApiError } from "../platform/errors"
+import { freeingChunks } from "./garbage"
 import { prepareImage } from "./images"
 import { readAt, type Spooled } from "./spool"
 import type { PreparedFile } from "./store"
@@ -45,6 +47,9 @@ export async function prepareFile(
         format,
         bytes,
         durationMs: kind === "video" ? await cleanVideo(spooled) : undefined,
-        content: () => file.createReadStream({ start: 0 }),
+        content: () =>
+            Readable.from(freeingChunks(file.createReadStream({ start: 0 })), {
+                objectMode: false,
+            }),
     }
 }

@@ -10,6 +10,7 @@ import {
 import { isOversize, type MediaKind } from "@avalado/contract/media/rules"
 import { fileTypeFromBuffer } from "file-type"
 import { ApiError } from "../platform/errors"
+import { freeingChunks } from "./garbage"
 import type { MediaRow } from "./tables"
 
 export interface FileType {
@@ -79,7 +80,7 @@ export async function spool(
 ): Promise<Spooled> {
     let bytes = 0
     let type: FileType | undefined
-    for await (const chunk of source as AsyncIterable<Buffer>) {
+    for await (const chunk of freeingChunks(source)) {
         await file.writeFile(chunk)
         bytes += chunk.length
         if (bytes >= HEAD_BYTES) type ??= await detectType(file, kinds)

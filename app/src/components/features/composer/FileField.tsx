@@ -93,7 +93,7 @@ export function FileField({
                     ) : (
                         <Image
                             source={{ uri: file.uri }}
-                            alt={label}
+                            accessibilityLabel={label}
                             contentFit="contain"
                             cachePolicy="none"
                             style={StyleSheet.absoluteFill}

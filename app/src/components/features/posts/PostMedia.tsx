@@ -44,7 +44,7 @@ export function PostMedia({
                 <Image
                     // Offline, the list's thumbnail may still be in the cache.
                     source={{ uri: hasFailed ? thumbnailOf(uri) : uri }}
-                    alt={t("types.image")}
+                    accessibilityLabel={t("types.image")}
                     contentFit="contain"
                     onLoad={onImageLoad}
                     onError={onError}

@@ -63,7 +63,7 @@ export function PostPreview({ post }: { post: Post }): ReactElement {
                 <Image
                     source={{ uri: serverUrl(thumbnailOf(picture)) }}
                     recyclingKey={picture}
-                    alt={isVideo ? "" : t("types.image")}
+                    accessibilityLabel={isVideo ? "" : t("types.image")}
                     style={StyleSheet.absoluteFill}
                 />
             )}

@@ -61,7 +61,7 @@ export function PostRow({
                                 source={{
                                     uri: serverUrl(thumbnailOf(picture)),
                                 }}
-                                alt=""
+                                accessibilityLabel=""
                                 style={StyleSheet.absoluteFill}
                             />
                         )}

@@ -18,7 +18,6 @@ export function TextCard({ text, mostLines }: TextCardProps): ReactElement {
     return (
         <View style={styles.card}>
             <AppText
-                color="onFill"
                 weight={isShort ? "semibold" : "medium"}
                 align={isShort ? "center" : "left"}
                 numberOfLines={mostLines}
@@ -30,13 +29,13 @@ export function TextCard({ text, mostLines }: TextCardProps): ReactElement {
     )
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ washes }) => ({
     card: {
         justifyContent: "center",
         minHeight: 160,
         padding: SPACE.lg,
         borderRadius: RADIUS.md,
-        backgroundColor: colors.fill,
+        backgroundColor: washes.accent,
     },
     short: {
         fontSize: TYPE.body.fontSize * 1.25,

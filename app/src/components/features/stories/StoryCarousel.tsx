@@ -1,7 +1,11 @@
 import type { Story } from "@avalado/contract/posts/schemas"
 import { type ReactElement, useEffect, useRef, useState } from "react"
 import { type LayoutRectangle, StyleSheet, View } from "react-native"
-import { GestureHandlerRootView } from "react-native-gesture-handler"
+import {
+    Gesture,
+    GestureDetector,
+    GestureHandlerRootView,
+} from "react-native-gesture-handler"
 import { Carousel, type CarouselRef } from "react-native-reanimated-carousel"
 import { useReducedMotion } from "../../../hooks/useReducedMotion"
 
@@ -10,14 +14,15 @@ const SWIPE_START = 12
 interface StoryCarouselProps {
     stories: Story[]
     index: number
-    onSwipe: (index: number) => void
+    /** By a swipe, or a tap: the left third goes back and the rest goes on. */
+    onMove: (index: number) => void
     renderStory: (story: Story) => ReactElement
 }
 
 export function StoryCarousel({
     stories,
     index,
-    onSwipe,
+    onMove,
     renderStory,
 }: StoryCarouselProps): ReactElement {
     const carousel = useRef<CarouselRef>(null)
@@ -30,37 +35,50 @@ export function StoryCarousel({
             carousel.current?.scrollTo({ index, animated: false })
     }, [index])
 
+    const tap = Gesture.Tap()
+        .runOnJS(true)
+        // A PDF's card is itself a button.
+        .enabled(stories[index]?.type !== "pdf")
+        .maxDistance(SWIPE_START)
+        .onEnd(
+            ({ x }, isTap) =>
+                isTap && onMove(index + (x < (room?.width ?? 0) / 3 ? -1 : 1)),
+        )
+
     return (
         <GestureHandlerRootView style={styles.room}>
-            <View
-                style={styles.room}
-                onLayout={({ nativeEvent }) =>
-                    nativeEvent.layout.width > 0 && setRoom(nativeEvent.layout)
-                }
-            >
-                {size && (
-                    <Carousel
-                        key={stories.length}
-                        ref={carousel}
-                        data={stories}
-                        keyExtractor={({ id }) => id}
-                        defaultIndex={index}
-                        loop={false}
-                        renderWindowSize={3}
-                        animation={{
-                            type: "timing",
-                            duration: isMotionReduced ? 0 : 200,
-                        }}
-                        // A vertical drag scrolls a long text card.
-                        onConfigurePanGesture={(pan) =>
-                            pan.activeOffsetX([-SWIPE_START, SWIPE_START])
-                        }
-                        onSnapToItem={onSwipe}
-                        renderItem={({ item }) => renderStory(item)}
-                        style={size}
-                    />
-                )}
-            </View>
+            <GestureDetector gesture={tap} touchAction="pan-y">
+                <View
+                    style={styles.room}
+                    onLayout={({ nativeEvent }) =>
+                        nativeEvent.layout.width > 0 &&
+                        setRoom(nativeEvent.layout)
+                    }
+                >
+                    {size && (
+                        <Carousel
+                            key={stories.length}
+                            ref={carousel}
+                            data={stories}
+                            keyExtractor={({ id }) => id}
+                            defaultIndex={index}
+                            loop={false}
+                            renderWindowSize={3}
+                            animation={{
+                                type: "timing",
+                                duration: isMotionReduced ? 0 : 200,
+                            }}
+                            // A vertical drag scrolls a long text card.
+                            onConfigurePanGesture={(pan) =>
+                                pan.activeOffsetX([-SWIPE_START, SWIPE_START])
+                            }
+                            onSnapToItem={onMove}
+                            renderItem={({ item }) => renderStory(item)}
+                            style={size}
+                        />
+                    )}
+                </View>
+            </GestureDetector>
         </GestureHandlerRootView>
     )
 }

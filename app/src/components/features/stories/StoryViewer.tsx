@@ -92,7 +92,7 @@ export function StoryViewer({
                 <StoryCarousel
                     stories={stories}
                     index={index}
-                    onSwipe={show}
+                    onMove={show}
                     renderStory={(slide) => (
                         <StorySlide
                             story={slide}

@@ -1,0 +1,194 @@
+import { postApi } from "@avalado/contract/posts/endpoints"
+import { fireEvent, screen, waitFor } from "@testing-library/react-native"
+import * as ImagePicker from "expo-image-picker"
+import { Linking } from "react-native"
+import { endSession } from "../../store/sessionStore"
+import { answer } from "../../testing/fakeApi"
+import { renderScreen } from "../../testing/renderScreen"
+
+const mockDisk = new Map<string, string>()
+const mockUpload = jest.fn()
+
+jest.mock("expo-image-picker", () => ({
+    UIImagePickerPreferredAssetRepresentationMode: {},
+    requestCameraPermissionsAsync: jest.fn(async () => ({ granted: false })),
+    requestMediaLibraryPermissionsAsync: jest.fn(async () => ({
+        granted: true,
+    })),
+    launchCameraAsync: jest.fn(),
+    launchImageLibraryAsync: jest.fn(),
+}))
+
+jest.mock("../../services/media/toJpeg", () => ({
+    async toJpeg() {
+        mockDisk.set("cache/converted.jpg", "JPEG")
+        return "cache/converted.jpg"
+    },
+}))
+
+jest.mock("expo-file-system", () => {
+    class Entry {
+        uri: string
+        constructor(...parts) {
+            this.uri = parts.map((part) => part.uri ?? part).join("/")
+        }
+        get paths() {
+            return [...mockDisk.keys()].filter((path) =>
+                path.startsWith(this.uri),
+            )
+        }
+        get exists() {
+            return this.paths.length > 0
+        }
+        get size() {
+            return mockDisk.get(this.uri).length
+        }
+        create() {}
+        open() {
+            const bytes = Buffer.from(mockDisk.get(this.uri))
+            return {
+                readBytes: (length) => bytes.subarray(0, length),
+                close() {},
+            }
+        }
+        delete() {
+            this.paths.forEach((path) => mockDisk.delete(path))
+        }
+        async move(target) {
+            mockDisk.set(target.uri, mockDisk.get(this.uri))
+            this.delete()
+        }
+        upload(_url, options) {
+            return mockUpload(mockDisk.get(this.uri), options)
+        }
+    }
+    return {
+        File: Entry,
+        Directory: Entry,
+        Paths: { document: "documents" },
+        UploadType: {},
+    }
+})
+
+const PAGE = { items: [], nextCursor: null }
+const POST = {
+    id: "p1",
+    authorId: "a1",
+    author: {
+        userId: "a1",
+        displayName: "Irene Campos",
+        photoUrl: null,
+        profession: "abogado",
+        verifiedState: "verified",
+    },
+    surface: "feed",
+    type: "text_card",
+    text: "Read before you sign",
+    removed: false,
+    createdAt: "2027-02-01T12:00:00.000Z",
+}
+
+const press = async (name: string) =>
+    fireEvent.press(await screen.findByRole("button", { name }))
+
+function openComposer(asset?: object, content = "") {
+    mockDisk.clear()
+    mockUpload.mockReset()
+    jest.mocked(ImagePicker.launchImageLibraryAsync).mockImplementation(
+        async () => {
+            mockDisk.set("cache/picked.jpg", content)
+            return {
+                assets: [
+                    {
+                        uri: "cache/picked.jpg",
+                        fileName: "ine.jpg",
+                        width: 900,
+                        height: 900,
+                        ...asset,
+                    },
+                ],
+            }
+        },
+    )
+    return renderScreen("Composer", {
+        params: { surface: "feed" },
+        user: { role: "professional", isProfessional: true },
+    })
+}
+
+test("Home shows the feed, and leaves out a story that has expired since it was loaded", async () => {
+    const story = (displayName: string, inMs: number) => ({
+        ...POST,
+        id: displayName,
+        authorId: displayName,
+        author: { ...POST.author, userId: displayName, displayName },
+        expiresAt: new Date(Date.now() + inMs).toISOString(),
+    })
+    answer(postApi.feed, { ...PAGE, items: [POST] })
+    answer(postApi.stories, {
+        ...PAGE,
+        items: [story("Ana", 600_000), story("Beto", -1)],
+    })
+    await renderScreen("Home")
+    await screen.findByText("Read before you sign")
+    await screen.findByRole("button", { name: "New stories by Ana" })
+    expect(screen.queryByText("Beto")).toBeNull()
+    expect(screen.queryByRole("button", { name: "Create" })).toBeNull()
+})
+
+test("a removed post says so", async () => {
+    answer(postApi.read, { ...POST, text: null, removed: true })
+    await renderScreen("Post", { params: { postId: "p1" } })
+    expect(await screen.findByText("Content removed")).toBeTruthy()
+})
+
+test("a denied camera is explained, with a link to the settings", async () => {
+    const openSettings = jest.spyOn(Linking, "openSettings").mockResolvedValue()
+    await openComposer()
+    await press("Use the camera")
+    await screen.findByText(/not allowed to use the camera/)
+    await press("Open settings")
+    await waitFor(() => expect(openSettings).toHaveBeenCalled())
+    expect(ImagePicker.launchCameraAsync).not.toHaveBeenCalled()
+})
+
+test("a video of 61 seconds is refused before any upload", async () => {
+    await openComposer({ duration: 61_000 }, "frames")
+    fireEvent.press(await screen.findByRole("radio", { name: "Video" }))
+    await press("Choose video")
+    await screen.findByText(/longer than 60 seconds/)
+    expect(mockDisk.size).toBe(0)
+})
+
+test("HEIC bytes named .jpg are converted, retried after a failure, and erased once published", async () => {
+    const published = answer(postApi.publish, POST)
+    await openComposer({}, "\0\0\0\x18ftypheic")
+    mockUpload
+        .mockRejectedValueOnce(new Error("no route"))
+        .mockResolvedValue({ status: 201, body: '{"url":"/media/1.jpg"}' })
+    await press("Choose image")
+    await screen.findByText("ine.jpg")
+    await press("Publish")
+    await screen.findByText(/could not connect/)
+    expect([...mockDisk.keys()]).toEqual([expect.stringMatching(/^documents/)])
+
+    await press("Retry")
+    await waitFor(() => expect(mockDisk.size).toBe(0))
+    expect(mockUpload).toHaveBeenLastCalledWith(
+        "JPEG",
+        expect.objectContaining({ parameters: { purpose: "post" } }),
+    )
+    expect(published.mock.calls).toMatchObject([
+        [{ body: { type: "image", mediaUrl: "/media/1.jpg" } }],
+    ])
+})
+
+test("signing out erases a draft's file", async () => {
+    await openComposer({}, "JPEG")
+    await press("Choose image")
+    await screen.findByText("ine.jpg")
+    expect(mockDisk.size).toBe(1)
+    screen.unmount()
+    await endSession()
+    expect(mockDisk.size).toBe(0)
+})
