@@ -100,11 +100,11 @@ test("all four types are published and viewed, and the author deletes one", asyn
 }) => {
     const author = await createProfessional(server)
     const page = await open(author, "home")
-    const newest = page.getByRole("article").first()
+    const feed = page.getByRole("article")
     async function publishAndOpen(caption: string) {
         await page.getByRole("textbox", { name: "Caption" }).fill(caption)
         await button(page, "Publish").dblclick()
-        await newest.getByRole("button", { name: caption }).click()
+        await feed.getByRole("button", { name: caption }).click()
         await expect(page).toHaveURL(/posts\//)
     }
 
@@ -141,7 +141,10 @@ test("all four types are published and viewed, and the author deletes one", asyn
     await expect(page.locator("video")).toHaveJSProperty("ended", true)
     await expect(page.locator("video")).toHaveJSProperty("videoWidth", 300)
     await button(page, "Back").click()
-    await expect(newest.locator("img")).toHaveJSProperty("naturalWidth", 300)
+    await expect(button(page, /A short tour/).locator("img")).toHaveJSProperty(
+        "naturalWidth",
+        300,
+    )
 
     const pdf = writePdf("Guide", ["First line"])
     await compose(page, "post", "PDF")
@@ -158,7 +161,8 @@ test("all four types are published and viewed, and the author deletes one", asyn
     await expect(shown(page, "<b>Breathe</b>")).toBeVisible()
     await button(page, "Delete post").click()
     await button(page, "Delete").click()
-    await expect(newest).toContainText("A guide")
+    await expect(button(page, /A guide/)).toBeVisible()
+    await expect(button(page, /A thought/)).toHaveCount(0)
     expect(await idsIn(author, "/feed")).toHaveLength(3)
 })
 
