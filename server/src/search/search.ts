@@ -1,5 +1,6 @@
 import type { Page } from "@avalado/contract/core/paging"
 import type {
+    Card,
     CountedPlace,
     PlaceCountQuery,
     SearchQuery,
@@ -13,6 +14,7 @@ import { applyFilters, countWith, findLoosenings } from "./filters"
 import type { View } from "./index/LiveDirectory"
 import type { Bits } from "./index/Postings"
 import { VERIFIED } from "./index/terms"
+import type { Matches } from "./query/matches"
 import { matchWords, understand, type Understanding } from "./query/understand"
 import { rankPage } from "./ranking"
 import { splitWords } from "./vocabulary/words"
@@ -58,7 +60,9 @@ function describeCityInText(
 ): SearchResults["cityInText"] {
     if (!named) return null
     const { isApplied, otherWords, places } = named
+    // A metro area that only shares its city's name is no other place.
     const others = places
+        .filter((place, at) => at === 0 || place.kind !== "metro")
         .filter((place) => !isApplied || place !== city)
         .slice(0, MOST_CITY_CHOICES)
     const people = isApplied ? matches.all : matchWords(view, otherWords).all
@@ -67,6 +71,11 @@ function describeCityInText(
         otherWords: otherWords.map((word) => word.typed).join(" "),
         choices: countIn(view, others, people, verified),
     }
+}
+
+function anyCardOf({ directory }: View, { levels }: Matches): Card | undefined {
+    const [slot] = levels[0]?.[1] ?? []
+    return slot === undefined ? undefined : directory.card(slot)
 }
 
 export function search(view: View, query: SearchQuery): SearchResults {
@@ -87,13 +96,15 @@ export function search(view: View, query: SearchQuery): SearchResults {
     const { slots, nextCursor } = rankPage(directory, matches, shown, query)
     const items = slots.map((slot) => directory.card(slot))
     markSpecialties(items, matches)
+    // A correction is told even when the filters leave nobody.
+    const example = items[0] ?? anyCardOf(view, matches)
     return {
         items,
         nextCursor,
         total: inCity.size(),
         verifiedTotal: inCity.intersection_size(postings.anyOf([VERIFIED])),
         city,
-        searchedFor: items[0] ? correctedText(words, items[0], matches) : null,
+        searchedFor: example ? correctedText(words, example, matches) : null,
         cityInText: describeCityInText(view, understanding, city, verified),
         loosenings: shown.isEmpty()
             ? findLoosenings(postings, matches.all, { city, verified })

@@ -23,6 +23,8 @@ function ratingOf({ ratingAvg, ratingCount }: Card): number {
     return Math.round(ratingAvg * 10) * (MOST_REVIEWS + 1) + reviews
 }
 
+export const STANDINGS = { relevance: relevanceOf, rating: ratingOf }
+
 /** Every active professional, indexed in memory by slot. */
 export class Directory {
     readonly postings = new Postings()
