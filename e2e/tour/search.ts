@@ -15,7 +15,7 @@ export const stops: Stop[] = [
     {
         name: "typed city",
         as: "client",
-        path: "search?q=pediatrra en guadalajara",
+        path: "search?q=sicologa en guadalupe",
         isInDocs: true,
     },
     {

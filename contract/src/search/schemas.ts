@@ -42,10 +42,12 @@ export type Card = z.infer<typeof cardSchema>
 export const countedPlaceSchema = placeSchema.extend({ count: z.number() })
 export type CountedPlace = z.infer<typeof countedPlaceSchema>
 
-/** Other filters under which the same text finds `count` professionals. */
+/** A looser search that finds `count` professionals. */
 export const looseningSchema = z.object({
     city: placeSchema.nullable(),
     verified: z.boolean(),
+    /** Only when it takes fewer words. */
+    q: z.string().optional(),
     count: z.number(),
 })
 export type Loosening = z.infer<typeof looseningSchema>

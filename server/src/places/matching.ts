@@ -128,9 +128,15 @@ export function placesLike(words: string[]): Place[] {
         ],
         () => placesUnder(byNameAndState, starting(namesWithState)),
         () => placesUnder(byName, names.soundingLike(key, true)),
-        () => placesUnder(byName, names.correcting(key, true)),
-        () => placesUnder(byNameAndState, namesWithState.correcting(key, true)),
-        () => placesUnder(byEnding, endings.correcting(key, true)),
+        ...([1, 2] as const).flatMap((edits) => [
+            () => placesUnder(byName, names.correcting(key, true, edits)),
+            () =>
+                placesUnder(
+                    byNameAndState,
+                    namesWithState.correcting(key, true, edits),
+                ),
+            () => placesUnder(byEnding, endings.correcting(key, true, edits)),
+        ]),
     ]
     for (const guess of guesses) {
         const places = guess()

@@ -109,12 +109,10 @@ test("the feed and the stories equal a plain filter and sort, at any page size",
                     city,
                 })
                 if (isFollowed)
-                    await db
-                        .insert(follows)
-                        .values({
-                            followerId: viewer.id,
-                            professionalId: authorId,
-                        })
+                    await db.insert(follows).values({
+                        followerId: viewer.id,
+                        professionalId: authorId,
+                    })
                 if (standing === "suspended") {
                     await db
                         .update(users)
@@ -132,17 +130,15 @@ test("the feed and the stories equal a plain filter and sort, at any page size",
                 for (const { surface, hoursAgo, removed } of written) {
                     const id = newId()
                     const createdAt = shifted(now, -hoursAgo * HOUR_MS)
-                    await db
-                        .insert(posts)
-                        .values({
-                            id,
-                            authorId,
-                            area: areaOf(city),
-                            surface,
-                            type: "text_card",
-                            removed,
-                            createdAt,
-                        })
+                    await db.insert(posts).values({
+                        id,
+                        authorId,
+                        area: areaOf(city),
+                        surface,
+                        type: "text_card",
+                        removed,
+                        createdAt,
+                    })
                     const isWanted =
                         surface === "feed"
                             ? isFollowed || isNearby

@@ -134,6 +134,15 @@ test("both filters are loosened when one is not enough", async () => {
     ])
 })
 
+test("when a word is to blame, the others are offered", async () => {
+    const query = { q: "dentista abierto domingos", city: MERIDA }
+    const { items, loosenings } = await find(client, query)
+    expect(items).toEqual([])
+    expect(loosenings).toMatchObject([
+        { q: "dentista", city: { id: MERIDA }, count: 2 },
+    ])
+})
+
 test("the picker counts what choosing each place would show", async () => {
     const { items } = await ok(
         client.get("/search/places?q=merida&text=dentista"),

@@ -2,6 +2,7 @@ import type { Page } from "@avalado/contract/core/paging"
 import type {
     Card,
     CountedPlace,
+    Loosening,
     PlaceCountQuery,
     SearchQuery,
     SearchResults,
@@ -10,12 +11,22 @@ import { findPlace, type Place } from "../places/places"
 import { suggestPlaces } from "../places/suggestions"
 import { invalidField } from "../platform/errors"
 import { correctedText, markSpecialties } from "./explain"
-import { applyFilters, countWith, findLoosenings } from "./filters"
+import {
+    applyFilters,
+    countWith,
+    type Filters,
+    findLoosenings,
+} from "./filters"
 import type { View } from "./index/LiveDirectory"
 import type { Bits } from "./index/Postings"
 import { VERIFIED } from "./index/terms"
 import type { Matches } from "./query/matches"
-import { matchWords, understand, type Understanding } from "./query/understand"
+import {
+    matchWords,
+    shorten,
+    understand,
+    type Understanding,
+} from "./query/understand"
 import { rankPage } from "./ranking"
 import { splitWords } from "./vocabulary/words"
 
@@ -75,7 +86,23 @@ function describeCityInText(
 
 function anyCardOf({ directory }: View, { levels }: Matches): Card | undefined {
     const [slot] = levels[0]?.[1] ?? []
-    return slot === undefined ? undefined : directory.card(slot)
+    return slot === undefined ? undefined : directory.cards.get(slot)
+}
+
+/** Looser filters if they are to blame, and otherwise fewer words. */
+function findWaysOut(
+    view: View,
+    matches: Matches,
+    filters: Filters,
+): Loosening[] {
+    const { postings } = view.directory
+    if (matches.levels.length > 0)
+        return findLoosenings(postings, matches.all, filters)
+    const fewer = shorten(view, matches.words)
+    if (!fewer) return []
+    const q = fewer.words.map((word) => word.typed).join(" ")
+    const count = countWith(postings, fewer.all, filters)
+    return count > 0 ? [{ ...filters, q, count }] : []
 }
 
 export function search(view: View, query: SearchQuery): SearchResults {
@@ -94,7 +121,7 @@ export function search(view: View, query: SearchQuery): SearchResults {
     })
     const shown = applyFilters(postings, inCity, { city: null, verified })
     const { slots, nextCursor } = rankPage(directory, matches, shown, query)
-    const items = slots.map((slot) => directory.card(slot))
+    const items = slots.map((slot) => directory.cards.get(slot))
     markSpecialties(items, matches)
     // A correction is told even when the filters leave nobody.
     const example = items[0] ?? anyCardOf(view, matches)
@@ -107,7 +134,7 @@ export function search(view: View, query: SearchQuery): SearchResults {
         searchedFor: example ? correctedText(words, example, matches) : null,
         cityInText: describeCityInText(view, understanding, city, verified),
         loosenings: shown.isEmpty()
-            ? findLoosenings(postings, matches.all, { city, verified })
+            ? findWaysOut(view, matches, { city, verified })
             : [],
     }
 }

@@ -27,6 +27,7 @@ export const search = defineTexts({
         empty: "Ningún profesional coincide",
         emptyLoosen: "Hay resultados si amplías la búsqueda:",
         emptyRetype: "Revisa cómo lo escribiste o prueba con otra palabra.",
+        onlyWords: "Buscar solo «{{text}}»",
         withUnverified: "Incluir sin verificar",
         placeWithUnverified: "{{place}}, incluso sin verificar",
         card: {
@@ -80,6 +81,7 @@ export const search = defineTexts({
         empty: "No professionals match",
         emptyLoosen: "A wider search has results:",
         emptyRetype: "Check the spelling or try another word.",
+        onlyWords: "Search only “{{text}}”",
         withUnverified: "Include unverified",
         placeWithUnverified: "{{place}}, unverified too",
         card: {

@@ -43,15 +43,15 @@ export class Lexicon {
         return this.spelledFrom(this.sounds.near(sound, 0, mayGoOn))
     }
 
-    /** The closest words only: two typos are tried when one explains nothing. */
-    correcting(typed: string, asPrefix: boolean): string[] {
-        const attempts: [number, number, boolean][] = [
-            [SHORTEST.oneTypo, 1, false],
-            [asPrefix ? SHORTEST.typoInPrefix : Infinity, 1, true],
-            [SHORTEST.twoTypos, 2, false],
+    /** The closest words only: a start is tried when no whole word fits. */
+    correcting(typed: string, asPrefix: boolean, edits: 1 | 2): string[] {
+        const attempts: [shortest: number, mayGoOn: boolean][] = [
+            [edits === 1 ? SHORTEST.oneTypo : SHORTEST.twoTypos, false],
         ]
+        if (asPrefix && edits === 1)
+            attempts.push([SHORTEST.typoInPrefix, true])
         const sound = soundOf(typed)
-        for (const [shortest, edits, mayGoOn] of attempts) {
+        for (const [shortest, mayGoOn] of attempts) {
             if (typed.length < shortest) continue
             const words = this.spellings.near(typed, edits, mayGoOn)
             if (words.length > 0) return words

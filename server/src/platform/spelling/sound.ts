@@ -17,9 +17,8 @@ const SOUND_RULES: [RegExp, string][] = [
 
 /** The same key for folded words that sound alike in Mexican Spanish. */
 export function soundOf(word: string): string {
-    let sound = word
-    for (const [spelling, letter] of SOUND_RULES) {
-        sound = sound.replace(spelling, letter)
-    }
-    return sound
+    return SOUND_RULES.reduce(
+        (sound, [spelling, letter]) => sound.replace(spelling, letter),
+        word,
+    )
 }

@@ -67,5 +67,5 @@ test("a removed word is gone, and its sound-alike stays", () => {
     lexicon.remove("vasquez")
     expect(lexicon.soundingLike("basques", false)).toEqual(["vazquez"])
     lexicon.remove("vazquez")
-    expect(lexicon.correcting("vazqez", true)).toEqual([])
+    expect(lexicon.correcting("vazqez", true, 1)).toEqual([])
 })

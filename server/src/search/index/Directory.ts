@@ -1,6 +1,7 @@
-import type { Card, SearchOrder } from "@avalado/contract/search/schemas"
+import type { SearchOrder } from "@avalado/contract/search/schemas"
 import { Lexicon } from "../../platform/spelling/Lexicon"
-import { termsOf, unpackCard } from "./entries"
+import { CardShelf, type Entry } from "./CardShelf"
+import { termsOf } from "./entries"
 import { Postings } from "./Postings"
 import { Standings } from "./Standings"
 import { TERM } from "./terms"
@@ -10,7 +11,7 @@ const PRIOR = { stars: 4, reviews: 5 }
 const VERIFIED_BONUS = 2 ** 20
 const MOST_REVIEWS = 2 ** 16 - 1
 
-function relevanceOf({ verifiedState, ratingAvg, ratingCount }: Card): number {
+function relevanceOf({ verifiedState, ratingAvg, ratingCount }: Entry): number {
     const stars = ratingAvg * ratingCount + PRIOR.stars * PRIOR.reviews
     const weighted = stars / (ratingCount + PRIOR.reviews)
     const bonus = verifiedState === "verified" ? VERIFIED_BONUS : 0
@@ -18,7 +19,7 @@ function relevanceOf({ verifiedState, ratingAvg, ratingCount }: Card): number {
 }
 
 /** By the average as cards show it, then by the number of reviews. */
-function ratingOf({ ratingAvg, ratingCount }: Card): number {
+function ratingOf({ ratingAvg, ratingCount }: Entry): number {
     const reviews = Math.min(ratingCount, MOST_REVIEWS)
     return Math.round(ratingAvg * 10) * (MOST_REVIEWS + 1) + reviews
 }
@@ -27,6 +28,7 @@ export const STANDINGS = { relevance: relevanceOf, rating: ratingOf }
 
 /** Every active professional, indexed in memory by slot. */
 export class Directory {
+    readonly cards = new CardShelf()
     readonly postings = new Postings()
     readonly names = new Lexicon()
     readonly specialtyWords = new Lexicon()
@@ -34,37 +36,31 @@ export class Directory {
         relevance: new Standings(),
         rating: new Standings(),
     }
-    private readonly cards: (string | null)[] = []
 
     reserve(size: number): void {
         const room = this.postings.reserve(size)
         this.standings.relevance.reserve(room)
         this.standings.rating.reserve(room)
-        while (this.cards.length < size) this.cards.push(null)
     }
 
     /** Replaces a slot's card. Null takes the person out of search. */
-    put(slot: number, packed: string | null): void {
+    put(slot: number, card: Entry | null): void {
         this.reserve(slot + 1)
-        const card = packed === null ? null : unpackCard(packed)
         const terms = card ? termsOf(card) : new Set<string>()
-        for (const term of this.cards[slot] ? termsOf(this.card(slot)) : []) {
-            if (terms.delete(term) || !this.postings.remove(term, slot))
-                continue
+        const old = this.cards.has(slot) ? termsOf(this.cards.get(slot)) : []
+        for (const term of old) {
+            const isKept = terms.delete(term)
+            if (isKept || !this.postings.remove(term, slot)) continue
             this.lexiconOf(term)?.remove(term.slice(TERM.name.length))
         }
         for (const term of terms) {
             if (!this.postings.add(term, slot)) continue
             this.lexiconOf(term)?.add(term.slice(TERM.name.length))
         }
-        this.cards[slot] = packed
+        this.cards.set(slot, card)
         if (!card) return
         this.standings.relevance.set(slot, relevanceOf(card))
         this.standings.rating.set(slot, ratingOf(card))
-    }
-
-    card(slot: number): Card {
-        return unpackCard(this.cards[slot]!)
     }
 
     private lexiconOf(term: string): Lexicon | undefined {

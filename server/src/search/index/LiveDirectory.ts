@@ -4,8 +4,8 @@ import { preparedOnce } from "../../platform/database/prepared"
 import { only, rowsOf } from "../../platform/database/queries"
 import type { Db } from "../../platform/database/types"
 import { searchSlots } from "../tables"
+import type { Entry } from "./CardShelf"
 import { Directory } from "./Directory"
-import { PACKED_CARD } from "./entries"
 
 /** Small enough that other requests get their turn during the first load. */
 const BATCH_SIZE = 2000
@@ -13,7 +13,7 @@ const BATCH_SIZE = 2000
 interface Change {
     slot: number
     version: number
-    card: string | null
+    card: Entry | null
 }
 
 /** The directory as one viewer may see it. */
@@ -83,7 +83,11 @@ export class LiveDirectory {
         return rowsOf<Change>(
             this.db,
             sql`select s.slot, s.version, (
-                    select ${PACKED_CARD} from profiles p join users u on u.id = p.user_id
+                    select json_build_object('userId', p.user_id, 'displayName', u.display_name,
+                        'photoUrl', p.photo_url, 'profession', p.profession, 'specialties', p.specialties,
+                        'city', p.city, 'verifiedState', p.verified_state, 'badges', p.badges,
+                        'ratingAvg', p.rating_avg, 'ratingCount', p.rating_count)
+                    from profiles p join users u on u.id = p.user_id
                     where p.user_id = s.user_id and ${isVisibleTo(null, sql`p.user_id`)}
                 ) as card
                 from search_slots s where s.version > ${this.version}

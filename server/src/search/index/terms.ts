@@ -1,6 +1,8 @@
 /** The kinds of term in the index. Each is a prefix of its terms. */
 export const TERM = {
     name: "n:",
+    /** The first letters of a name, which thousands of words share. */
+    nameStart: "i:",
     profession: "p:",
     /** A specialty from our list. */
     specialty: "s:",
@@ -12,5 +14,6 @@ export const TERM = {
     place: "c:",
 } as const
 
+export const LONGEST_START = 2
 export const EVERYONE = "all"
 export const VERIFIED = "verified"

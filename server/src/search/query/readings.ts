@@ -1,8 +1,8 @@
 import { licenseKeyOf } from "@avalado/contract/verification/licenseNumbers"
 import type { Directory } from "../index/Directory"
 import { EVERYONE, TERM } from "../index/terms"
-import { type Phrase, phrasesWith } from "../vocabulary/topics"
-import { FILLERS, FULL_TITLES, TITLES, type Word } from "../vocabulary/words"
+import { isName, type Phrase, phrasesWith } from "../vocabulary/topics"
+import { FILLERS, VAGUE_WORDS, TITLES, type Word } from "../vocabulary/words"
 import {
     COST,
     spell,
@@ -60,12 +60,15 @@ function readPhrases(words: Word[], spelled: Spellings[]): Reading[] {
             for (const phrase of phrasesWith(stem)) {
                 const to = from + phrase.stems.length
                 if (to > words.length) continue
-                if (isShort && firstCost > 0 && !phrase.isListed) continue
+                if (isShort && firstCost > 0 && phrase.kind !== "listed")
+                    continue
+                const isAlone = phrase.stems.length === words.length
+                if (phrase.isTaken && isAlone && !isName(phrase)) continue
                 const spellings = arrange(phrase.stems, spelled.slice(from, to))
                 if (!spellings) continue
                 const cost = spellings.reduce<number>(
                     (sum, spelling) => sum + spelling.cost,
-                    phrase.isName ? COST.exact : COST.related,
+                    isName(phrase) ? COST.exact : COST.related,
                 )
                 const { term } = phrase
                 found.push([{ from, to, term, cost, spellings }, phrase])
@@ -80,25 +83,25 @@ function readPhrases(words: Word[], spelled: Spellings[]): Reading[] {
                 name.from <= from && to <= name.to && name.to - name.from > 1,
         )
     return found
-        .filter(([reading, { isName }]) => isName || !isInName(reading))
+        .filter(([reading, phrase]) => isName(phrase) || !isInName(reading))
         .map(([reading]) => reading)
 }
 
 /** "Dra." is passed over, but not "doctor" in "doctor de niños". */
-function readTitles(words: Word[], phrases: Reading[]): Reading[] {
-    const isTitle = ({ folded }: Word): boolean =>
-        TITLES.has(folded) || FULL_TITLES.has(folded)
-    const areAllTitles = words.every(isTitle)
+function readOptional(words: Word[], phrases: Reading[]): Reading[] {
+    const isOptional = ({ folded }: Word): boolean =>
+        TITLES.has(folded) || VAGUE_WORDS.has(folded)
+    const areAllOptional = words.every(isOptional)
     return words.flatMap((word, from) => {
         const isNeeded =
-            (areAllTitles && from === words.length - 1) ||
+            (areAllOptional && from === words.length - 1) ||
             phrases.some(
                 (phrase) =>
                     phrase.from === from &&
                     phrase.to > from + 1 &&
                     phrase.cost <= COST.related,
             )
-        if (!isTitle(word) || isNeeded) return []
+        if (!isOptional(word) || isNeeded) return []
         const cost = TITLES.has(word.folded) ? COST.exact : COST.prefix
         return [{ from, to: from + 1, term: EVERYONE, cost, spellings: [] }]
     })
@@ -136,8 +139,11 @@ export function interpret(
         return spell(directory, folded, isOpen, tolerance)
     })
     const readings = readPhrases(words, spelled)
-    readings.push(...readTitles(words, readings), ...readLicenses(all, words))
-    for (const [from, { names, specialtyWords }] of spelled.entries()) {
+    readings.push(...readOptional(words, readings), ...readLicenses(all, words))
+    for (const [
+        from,
+        { names, nameStarts, specialtyWords },
+    ] of spelled.entries()) {
         const add = (kind: string, base: number, spelling: Spelling): void => {
             readings.push({
                 from,
@@ -148,6 +154,7 @@ export function interpret(
             })
         }
         for (const name of names) add(TERM.name, COST.exact, name)
+        for (const start of nameStarts) add(TERM.nameStart, COST.exact, start)
         for (const word of specialtyWords) add(TERM.word, COST.related, word)
     }
     return { words, readings }

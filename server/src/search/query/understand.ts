@@ -1,4 +1,5 @@
 import type { View } from "../index/LiveDirectory"
+import { TERM } from "../index/terms"
 import { isTopicWord } from "../vocabulary/topics"
 import { FILLERS, type Word } from "../vocabulary/words"
 import {
@@ -15,6 +16,9 @@ export interface Understanding {
     matches: Matches
     city?: NamedCity & { isApplied: boolean }
 }
+
+const SHORTEST_SURE_GUESS = 6
+const BIG_CITY = 300_000
 
 function match(view: View, words: Word[], ...tries: Tolerance[]): Matches {
     let matches: Matches | undefined
@@ -39,6 +43,16 @@ function applying(view: View, city: NamedCity): Understanding {
 function isAboutPerson({ otherWords }: NamedCity): boolean {
     const words = otherWords.filter(({ folded }) => !FILLERS.has(folded))
     return words.length > 0 && !words.some(({ folded }) => isTopicWord(folded))
+}
+
+/** A long word that is nobody's name and nearly a big city's. */
+function isSurelyCity(view: View, city: NamedCity, words: Word[]): boolean {
+    const { folded } = words.at(-1)!
+    return (
+        folded.length >= SHORTEST_SURE_GUESS &&
+        city.places[0]!.population >= BIG_CITY &&
+        !view.directory.postings.has(TERM.name + folded)
+    )
 }
 
 /**
@@ -71,6 +85,19 @@ export function understand(
     if (matches.levels.length > 0) return { matches }
     if (bare) return { matches, city: { ...bare, isApplied: false } }
     const guessed = guessBareCity(words)
-    const offer = guessed && { ...guessed, isApplied: false }
-    return { matches, city: offer }
+    if (guessed && isSurelyCity(view, guessed, words))
+        return applying(view, guessed)
+    return { matches, city: guessed && { ...guessed, isApplied: false } }
+}
+
+/** Fewer words that find somebody, for when all of them find nobody. */
+export function shorten(view: View, words: Word[]): Matches | undefined {
+    const kept = words.filter(({ folded }) => !FILLERS.has(folded))
+    const topics = kept.filter(({ folded }) => isTopicWord(folded))
+    for (const fewer of [topics, kept.slice(0, -1)]) {
+        if (fewer.length === 0 || fewer.length === kept.length) continue
+        const matches = matchWords(view, fewer)
+        if (matches.levels.length > 0) return matches
+    }
+    return undefined
 }

@@ -43,6 +43,7 @@ export const OTHER_NAMES: Record<string, string> = {
     "Oftalmología": "oculista",
     "Traumatología y ortopedia": "traumatología, ortopedia, orthopedic surgeon",
     "Otorrinolaringología": "otorrino, otolaryngology, ENT",
+    "Cirugía general": "cirujano, surgeon",
     "Alergología": "alergista",
     "Anestesiología": "anestesista",
     "Medicina del deporte": "médico del deporte, médico deportivo, medicina deportiva, sports doctor",

@@ -11,11 +11,22 @@ import { meaningfulWords, stemOf } from "./words"
 export interface Phrase {
     stems: string[]
     term: string
-    /** A name means it exactly; everyday words and parts of names only point at it. */
-    isName: boolean
-    /** The name that the profession list gives it in Spanish. */
-    isListed: boolean
+    /**
+     * `listed` is its Spanish name in the profession list, and `name` any other
+     * that means it exactly. An `everyday` word or a `part` of a name points at it.
+     */
+    kind: "listed" | "name" | "everyday" | "part"
+    /** The words are also another topic's name, which is all that they mean alone. */
+    isTaken: boolean
 }
+
+// The practitioner's spelling, so that a typo in it is one typo and not two.
+const PRACTITIONERS: [field: RegExp, endings: string[]][] = [
+    [/ología$/, ["ólogo", "óloga"]],
+    [/terapia$/, ["terapeuta"]],
+    [/iatría$/, ["iatra"]],
+    [/(?<=donc|ped)ia$/, ["ista"]],
+]
 
 const spellings = new Map<string, string>()
 const phrasesByKey = new Map<string, Phrase[]>()
@@ -24,19 +35,28 @@ function keyOf(stems: string[]): string {
     return stems.toSorted().join(" ")
 }
 
-/** Names go in first. What is a name points at nothing else, so it never drifts. */
-function teach(text: string, phrase: Omit<Phrase, "stems">): void {
-    const stems = meaningfulWords(text).map(({ typed, folded }) => {
-        if (!spellings.has(folded)) spellings.set(folded, typed.toLowerCase())
-        return stemOf(folded)
-    })
+export function isName({ kind }: Phrase): boolean {
+    return kind === "listed" || kind === "name"
+}
+
+function learnSpellings(word: string): void {
+    const [field = "", endings = []] =
+        PRACTITIONERS.find(([ending]) => ending.test(word)) ?? []
+    for (const form of [word, ...endings.map((e) => word.replace(field, e))]) {
+        if (!spellings.has(foldText(form))) spellings.set(foldText(form), form)
+    }
+}
+
+/** All names must go in first. */
+function teach(text: string, term: string, kind: Phrase["kind"]): void {
+    const words = meaningfulWords(text)
+    for (const { typed } of words) learnSpellings(typed.toLowerCase())
+    const stems = words.map(({ folded }) => stemOf(folded))
     const known = phrasesByKey.get(keyOf(stems)) ?? []
-    const isTaken = known.some(
-        ({ term, isName }) =>
-            term === phrase.term || (isName && !phrase.isName),
-    )
-    if (!isTaken)
-        phrasesByKey.set(keyOf(stems), [...known, { ...phrase, stems }])
+    const isTaken = known.some(isName)
+    if (isTaken && kind === "part") return
+    if (known.some((phrase) => phrase.term === term)) return
+    phrasesByKey.set(keyOf(stems), [...known, { stems, term, kind, isTaken }])
 }
 
 const topics = PROFESSIONS.flatMap((profession) => [
@@ -55,21 +75,16 @@ const topics = PROFESSIONS.flatMap((profession) => [
 ])
 
 for (const { id, term, spanish, english } of topics) {
-    for (const name of spanish) {
-        teach(name, { term, isName: true, isListed: true })
-    }
-    for (const name of [english, ...(OTHER_NAMES[id]?.split(", ") ?? [])]) {
-        teach(name, { term, isName: true, isListed: false })
-    }
+    for (const name of spanish) teach(name, term, "listed")
+    const others = OTHER_NAMES[id]?.split(", ") ?? []
+    for (const name of [english, ...others]) teach(name, term, "name")
 }
 for (const { id, term, spanish, english } of topics) {
-    const parts = meaningfulWords([...spanish, english].join(" "))
     const everyday = EVERYDAY_HEALTH[id] ?? EVERYDAY_SERVICES[id]
-    for (const text of [
-        ...parts.map((part) => part.typed),
-        ...(everyday?.split(", ") ?? []),
-    ]) {
-        teach(text, { term, isName: false, isListed: false })
+    for (const text of everyday?.split(", ") ?? [])
+        teach(text, term, "everyday")
+    for (const part of meaningfulWords([...spanish, english].join(" "))) {
+        teach(part.typed, term, "part")
     }
 }
 
@@ -87,6 +102,11 @@ export function spellingOf(word: string): string {
     return spellings.get(word)!
 }
 
+/** In the vocabulary as it stands or as a plural, not only by its stem. */
+export function isSpelledAsTopic(word: string): boolean {
+    return spellings.has(word) || spellings.has(word.replace(/s$/, ""))
+}
+
 export function phrasesWith(stem: string): readonly Phrase[] {
     return phrasesByStem.get(stem) ?? []
 }
@@ -96,13 +116,16 @@ export function isTopicWord(word: string): boolean {
 }
 
 export function namesTopic(stem: string): boolean {
-    return phrasesByKey.get(stem)?.[0]?.isName ?? false
+    return phrasesByKey.get(stem)?.some(isName) ?? false
 }
 
 function readSpecialty(text: string): string[] {
     const words = meaningfulWords(text).map((word) => word.folded)
     const listed = (phrasesByKey.get(keyOf(words.map(stemOf))) ?? [])
-        .filter(({ isName, term }) => isName && term.startsWith(TERM.specialty))
+        .filter(
+            (phrase) =>
+                isName(phrase) && phrase.term.startsWith(TERM.specialty),
+        )
         .map(({ term }) => term)
     return listed.length > 0 ? listed : words.map((word) => TERM.word + word)
 }

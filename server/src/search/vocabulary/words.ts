@@ -10,7 +10,10 @@ export const FILLERS = setOf(`
     mi mis me su tu es como donde hay algun alguna alguien favor
     busco buscar buscando necesito necesita quiero quisiera ocupo requiero
     ayuda ayude ayudar hacer haga sacar tramitar tengo tiene duele duelen
-    vea atienda problema problemas servicio servicios cita consulta
+    poner ponerme quitar quitarme revisar revision arreglar curar tratar
+    contratar checar obtener conseguir tramite rapido express expres
+    vea atienda problema problemas servicio servicios cita consulta dolor
+    consultorio despacho asesor asesora asesoria economico economica experiencia
     cerca cercano cercana aqui zona centro linea online domicilio
     buen buena buenos buenas mejor mejores barato barata urgente confianza
     recomendado recomendada verificado verificada verificados verificadas
@@ -41,14 +44,16 @@ export const TITLES = new Map(
     ),
 )
 
-/** Titles in full: they suggest a profession, but anyone may be called so. */
-export const FULL_TITLES = setOf(`
+/** Titles in full and vague nouns: they suggest a topic, but go with any other too. */
+export const VAGUE_WORDS = setOf(`
     doctor doctora licenciado licenciada maestro maestra senor senora
+    analisis calculo control cuidado cuidados diseno estudio estudios
+    evaluacion examen manejo tratamiento tratamientos
 `)
 
 // What tells a field from its practitioner, in Spanish and in English.
 const DERIVED =
-    /(?<=^.{4,})(?:ista|euta|ic[oa]|i[ao]|ician|ist|ic|ie|y)s?$|(?<=^.{3,})(?:[aeo]s?|s)$/
+    /(?<=^.{4,})(?:ista|euta|ic[oa]|i[ao]|(?<!phys)ician|ist|ic|ie|y)s?$|(?<=^.{3,})(?:[aeo]s?|s)$/
 
 const IRREGULAR_STEMS = new Map([
     ["cirujan", "cirug"],

@@ -15,7 +15,8 @@ export function NoResults({ search }: { search: Search }): ReactElement {
     const { criteria, results } = search
     const loosenings = results.firstPage?.loosenings ?? []
 
-    function describe({ city, verified }: Loosening): string {
+    function describe({ city, verified, q }: Loosening): string {
+        if (q) return t("onlyWords", { text: q })
         if (city?.id === criteria.city) return t("withUnverified")
         const place = city ? labelOf(city) : t("places.anywhere")
         return verified === criteria.verified
@@ -23,14 +24,14 @@ export function NoResults({ search }: { search: Search }): ReactElement {
             : t("placeWithUnverified", { place })
     }
 
-    function loosen({ city, verified }: Loosening): void {
+    function loosen({ city, verified, q = search.words }: Loosening): void {
         if (city) cachePlace(city)
-        search.changeCity(city?.id, { verified })
+        search.changeCity(city?.id, { verified, q })
     }
 
     // When no filter is to blame, clearing them alone would be a dead end.
     function clear(): void {
-        if (loosenings.length > 0) search.clearFilters()
+        if (loosenings.some((way) => !way.q)) search.clearFilters()
         else search.change({ q: "", city: undefined, verified: false })
     }
 

@@ -1,0 +1,162 @@
+import type { Page } from "@playwright/test"
+import { list, verified } from "../server/src/search/testing/fixtures"
+import { createClient, expect, test } from "./support/fixtures"
+
+// The server is shared, so these people have a surname and cities of their own.
+const VALLADOLID = "31102"
+const TIZIMIN = "31096"
+
+test.beforeAll(async ({ sharedServer }) => {
+    const person = (name: string, profession: string, city = VALLADOLID) => ({
+        displayName: `${name} Zubizarreta`,
+        profession,
+        city,
+    })
+    await list(sharedServer, [
+        { ...person("Irma", "contador"), ...verified() },
+        person("Saúl", "contador"),
+        person("Nora", "contador", TIZIMIN),
+        { ...person("Hugo", "abogado"), ...verified() },
+        ...Array.from({ length: 70 }, (_, at) => ({
+            displayName: `Persona ${at} Olaguíbel`,
+            city: "09014",
+        })),
+        ...["Uno", "Dos"].map((name) => ({
+            displayName: `${name} Olaguíbel`,
+            city: TIZIMIN,
+        })),
+    ])
+})
+
+const box = (page: Page) => page.getByRole("searchbox", { name: /profession/ })
+const button = (page: Page, name: string | RegExp) =>
+    page.getByRole("button", { name })
+const toggle = (page: Page) =>
+    page.getByRole("switch", { name: "Verified only" })
+
+/** Rows are recycled, so their order in the page says nothing. */
+async function expectPeople(page: Page, ...names: string[]) {
+    const rows = page.getByTestId("search-result").filter({ visible: true })
+    await expect(rows).toHaveCount(names.length)
+    for (const name of names) {
+        await expect(rows.filter({ hasText: name })).toHaveCount(1)
+    }
+}
+
+async function pickCity(page: Page, typed: string, row: RegExp) {
+    await button(page, /Choose a city|Change city/).click()
+    await page.getByRole("dialog").getByRole("searchbox").fill(typed)
+    await page.getByRole("radio", { name: row }).click()
+}
+
+test("text, the city picker and the toggle combine, and are remembered", async ({
+    server,
+    open,
+}) => {
+    const page = await open(await createClient(server), "search")
+    await box(page).fill("zubizarreta abogado")
+    await expectPeople(page, "Hugo")
+    await box(page).fill("subisarreta contadora")
+    await expectPeople(page, "Irma", "Saúl", "Nora")
+    await expect(
+        page.getByText("Results for “Zubizarreta contadora”"),
+    ).toBeVisible()
+
+    await pickCity(page, "bayadolid", /^Valladolid Yuc\. 2 professionals/)
+    await expectPeople(page, "Irma", "Saúl")
+    await expect(page.getByText(/1 of 2 verified/)).toBeVisible()
+    await toggle(page).click()
+    await expectPeople(page, "Irma")
+    await expect(page.getByRole("status")).toHaveText("1 professional")
+
+    await box(page).press("Enter")
+    await page.goto(`${server.url}/app/search`)
+    await expect(button(page, "Remove Valladolid, Yuc.")).toBeVisible()
+    await expect(page).toHaveURL(/city=31102&verified=true/)
+    await button(page, "subisarreta contadora").click()
+    await expectPeople(page, "Irma")
+    await button(page, "Remove Verified only").click()
+    await expectPeople(page, "Irma", "Saúl")
+})
+
+test("a link restores the search, also after a reload and a visit to a profile", async ({
+    server,
+    open,
+}) => {
+    const link = `search?q=zubizarreta&city=${VALLADOLID}&verified=true&sort=rating`
+    const page = await open(await createClient(server), link)
+    async function expectRestored() {
+        await expectPeople(page, "Irma", "Hugo")
+        await expect(box(page)).toHaveValue("zubizarreta")
+        await expect(toggle(page)).toBeChecked()
+        await expect(button(page, "Remove Valladolid, Yuc.")).toBeVisible()
+        await expect(button(page, "Sort by: Rating")).toBeVisible()
+    }
+    await expectRestored()
+    await page.reload()
+    await expectRestored()
+    await button(page, /Irma Zubizarreta/).click()
+    await expect(page).toHaveURL(/\/pro\//)
+    await page.goBack()
+    await expectRestored()
+})
+
+test("the empty state offers counted ways out, and clears the filters", async ({
+    server,
+    open,
+}) => {
+    const link = `search?q=zubizarreta&city=${TIZIMIN}&verified=true`
+    const page = await open(await createClient(server), link)
+    await expect(page.getByText("No professionals match")).toBeVisible()
+    await expect(button(page, "Include unverified (1)")).toBeVisible()
+    await button(page, "Yucatán (state) (2)").click()
+    await expectPeople(page, "Irma", "Hugo")
+
+    await page.goto(`${server.url}/app/${link}`)
+    await button(page, "Clear filters").click()
+    await expectPeople(page, "Irma", "Saúl", "Nora", "Hugo")
+})
+
+test("a city in the text replaces the chip, and leaves the text with it", async ({
+    server,
+    open,
+}) => {
+    const page = await open(
+        await createClient(server),
+        `search?city=${VALLADOLID}`,
+    )
+    await box(page).fill("zubizarreta en Tizimín")
+    await expectPeople(page, "Nora")
+    await button(page, "Remove Tizimín, Yuc.").click()
+    await expect(box(page)).toHaveValue("zubizarreta")
+    await expectPeople(page, "Irma", "Saúl", "Nora", "Hugo")
+})
+
+test("a late page of the old search is dropped when the city changes", async ({
+    server,
+    open,
+}) => {
+    const page = await open(await createClient(server), "search?q=olaguibel")
+    let pages = 1
+    let release: (() => Promise<void>) | undefined
+    await page.route(/\/search\?.*cursor=/, async (route) => {
+        const response = await route.fetch()
+        const answer = () => route.fulfill({ response })
+        if (++pages < 4) await answer()
+        else release = answer
+    })
+    await page.getByTestId("search-result").first().hover()
+    await expect(async () => {
+        await page.mouse.wheel(0, 2000)
+        expect(release).toBeDefined()
+    }).toPass({ intervals: [100] })
+
+    await button(page, "Filters").click()
+    await button(page, "City").click()
+    await page.getByRole("dialog").getByRole("searchbox").fill("tizimin")
+    await page.getByRole("radio", { name: /^Tizimín/ }).click()
+    await button(page, "Show 2 results").click()
+    await release!()
+    await expectPeople(page, "Uno", "Dos")
+    await expect(page.getByText("Uno Olaguíbel")).toBeInViewport()
+})
