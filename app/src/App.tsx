@@ -7,6 +7,8 @@ import { AppProviders } from "./context/AppProviders"
 import { GestureRoot } from "./context/GestureRoot"
 import { watchConnectivity } from "./services/api/connectivity"
 import { startOfflineCache } from "./services/api/offlineCache"
+// Draft files are erased at sign-out even if no screen that uses them has loaded.
+import "./services/media/keptFiles"
 import { startCrashReports } from "./services/monitoring/crashReports"
 import { usePreferencesStore } from "./store/preferencesStore"
 import { restoreSession } from "./store/sessionStore"
