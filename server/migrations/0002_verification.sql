@@ -7,8 +7,9 @@ CREATE TRIGGER staff_log_append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON staf
     FOR EACH STATEMENT EXECUTE FUNCTION refuse_staff_log_change();--> statement-breakpoint
 CREATE FUNCTION require_identity_for_licenses() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-    IF (SELECT bool_and(kind = 'license') FROM credentials
-        WHERE user_id = NEW.user_id AND state = 'approved') THEN
+    -- With the state in WHERE, a plan made without statistics reads every approved row.
+    IF (SELECT bool_and(kind = 'license') FILTER (WHERE state = 'approved')
+        FROM credentials WHERE user_id = NEW.user_id) THEN
         RAISE EXCEPTION 'An approved license needs an approved identity'
             USING ERRCODE = 'check_violation', CONSTRAINT = 'credentials_license_needs_identity';
     END IF;

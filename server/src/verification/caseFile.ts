@@ -46,6 +46,7 @@ export function blankCase(
         ...queueFactsOf([], holder, now),
         professionalId,
         version: 0,
+        verifiedState: "unverified",
         lastOutcome: null,
         reviewerId: null,
         claimedUntil: null,
@@ -150,8 +151,9 @@ export async function settleCase(file: LockedFile): Promise<void> {
     const { tx, now, applicant, record, rows } = file
     Object.assign(record, queueFactsOf(rows, applicant, now))
     if (!record.isWaiting) record.postponedUntil = null
-    await saveCase(file)
     const standing = standingOf(rows, applicant, record.lastOutcome)
+    record.verifiedState = standing.verifiedState
+    await saveCase(file)
     const { verifiedState, badges } = applicant
     if (isDeepStrictEqual(standing, { verifiedState, badges })) return
     await tx

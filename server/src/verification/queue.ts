@@ -60,7 +60,7 @@ function inState(state: CaseState, now: Date): SQL | undefined {
         case "postponed":
             return gt(postponedUntil, now)
         default:
-            return eq(profiles.verifiedState, state)
+            return eq(cases.verifiedState, state)
     }
 }
 

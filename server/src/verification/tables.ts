@@ -1,4 +1,7 @@
-import type { CredentialKind } from "@avalado/contract/verification/badges"
+import type {
+    CredentialKind,
+    VerifiedState,
+} from "@avalado/contract/verification/badges"
 import type {
     CredentialState,
     ReopenCause,
@@ -123,6 +126,10 @@ export const cases = pgTable(
         postponedUntil: instant(),
 
         // Derived from the credentials and the profile, so that the queue reads one table.
+        verifiedState: text()
+            .$type<VerifiedState>()
+            .notNull()
+            .default("unverified"),
         isWaiting: boolean().notNull().default(false),
         /** Since when it waits, or else its latest activity. */
         sortedAt: instant().notNull(),
@@ -142,7 +149,16 @@ export const cases = pgTable(
             table.professionalId,
         ),
         index().on(table.sortedAt, table.professionalId),
-        index().on(table.reviewerId),
+        index("cases_state_index").on(
+            table.verifiedState,
+            table.sortedAt,
+            table.professionalId,
+        ),
+        index("cases_reviewer_index").on(
+            table.reviewerId,
+            table.isWaiting,
+            table.sortedAt,
+        ),
         index()
             .on(table.postponedUntil)
             .where(sql`postponed_until is not null`),

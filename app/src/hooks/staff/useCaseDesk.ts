@@ -7,6 +7,7 @@ import { caseApi } from "@avalado/contract/verification/staffEndpoints"
 import { useNavigation } from "@react-navigation/native"
 import { useState } from "react"
 import { goBack, replaceWith } from "../../navigation/navigate"
+import { hasCode } from "../../services/api/ApiError"
 import { invalidate, keyOf, queryClient } from "../../services/api/queryClient"
 import { showError } from "../../store/overlayStore"
 import { useUser } from "../useUser"
@@ -76,7 +77,19 @@ export function useCaseDesk(staffCase: Case): Desk {
         select,
         acceptChange: () => setVersion(staffCase.version),
         async act(call) {
-            await call().finally(() => invalidate(caseApi.read))
+            try {
+                await call()
+            } catch (error) {
+                // The reload removes the form that would have shown these.
+                if (
+                    hasCode(error, "already_decided") ||
+                    hasCode(error, "not_pending")
+                )
+                    showError(error)
+                throw error
+            } finally {
+                await invalidate(caseApi.read)
+            }
         },
         async advance() {
             const fresh = queryClient.getQueryData<Case>(

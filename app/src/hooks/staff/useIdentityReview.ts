@@ -55,7 +55,9 @@ export function useIdentityReview(
         const typed = values.expiresOn.trim()
         if (values.neverExpires) return null
         if (!isByYear || typed === "") return typed
-        return /^\d{4}$/.test(typed) && `${typed}-12-31`
+        // Newer cards print a range, such as "2023 - 2033".
+        const year = typed.match(/^(?:\d{4}\D+)?(\d{4})$/)?.[1]
+        return !!year && `${year}-12-31`
     }
 
     const form = useCheckedForm({

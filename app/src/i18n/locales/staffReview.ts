@@ -5,7 +5,7 @@ export const staffReview = defineTexts({
         identity: {
             account: "Según la cuenta",
             born: "Nacimiento: {{date}}",
-            heading: "{{type}}: lo que muestra",
+            heading: "Lo que muestra su {{type}}",
             legalName: "Nombre legal",
             sameAsProfile: "Es igual al del perfil",
             expiryYear: "Año de vigencia",
@@ -89,7 +89,7 @@ export const staffReview = defineTexts({
         identity: {
             account: "On the account",
             born: "Born {{date}}",
-            heading: "{{type}}: what it shows",
+            heading: "What the {{type}} shows",
             legalName: "Legal name",
             sameAsProfile: "Same as the profile’s",
             expiryYear: "Valid through (year)",

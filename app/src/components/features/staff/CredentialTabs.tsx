@@ -1,4 +1,4 @@
-import type { ReactElement } from "react"
+import { type ReactElement, useRef } from "react"
 import { useTranslation } from "react-i18next"
 import { ScrollView } from "react-native"
 import { TONE_INKS } from "../../../config/theme/palettes"
@@ -14,9 +14,11 @@ import { Touchable } from "../../common/Touchable"
 export function CredentialTabs({ desk }: { desk: Desk }): ReactElement {
     const { t } = useTranslation("staff")
     const styles = useStyles()
+    const strip = useRef<ScrollView>(null)
     const lookOf = useCredentialLook()
     return (
         <ScrollView
+            ref={strip}
             horizontal
             showsHorizontalScrollIndicator={false}
             style={styles.strip}
@@ -30,6 +32,13 @@ export function CredentialTabs({ desk }: { desk: Desk }): ReactElement {
                         <Touchable
                             key={credential.id}
                             role="tab"
+                            onLayout={({ nativeEvent }) =>
+                                isSelected &&
+                                strip.current?.scrollTo({
+                                    x: nativeEvent.layout.x - SIZE.narrow / 3,
+                                    animated: false,
+                                })
+                            }
                             aria-selected={isSelected}
                             aria-label={`${title}, ${status}`}
                             onPress={() => desk.select(credential.id)}

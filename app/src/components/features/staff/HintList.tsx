@@ -8,6 +8,18 @@ import { InlineAlert } from "../../common/InlineAlert"
 
 const TONES = { good: "success", warning: "warning", info: "neutral" } as const
 
+// These hold whatever the reviewer types, so they are shown before the work starts.
+const STANDING: Hint["code"][] = [
+    "number_approved_elsewhere",
+    "number_on_other_account",
+    "other_profession",
+    "earlier_rejections",
+]
+
+export function isStandingHint({ code }: Hint): boolean {
+    return STANDING.includes(code)
+}
+
 export function HintList({ hints }: { hints: Hint[] }): ReactElement {
     const { t } = useTranslation("staff")
     const textOf = useHintText()

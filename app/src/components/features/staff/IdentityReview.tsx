@@ -19,7 +19,7 @@ import { TextField } from "../../common/TextField"
 import { AccountCard } from "./AccountCard"
 import { CaseLayout } from "./CaseLayout"
 import { DecisionBar } from "./DecisionBar"
-import { HintList } from "./HintList"
+import { HintList, isStandingHint } from "./HintList"
 import { IdPhotos } from "./IdPhotos"
 import { NameField } from "./NameField"
 import type { ReviewProps } from "./ReviewProps"
@@ -58,6 +58,7 @@ export function IdentityReview({
             desk={desk}
             evidence={
                 <>
+                    <HintList hints={hints.filter(isStandingHint)} />
                     <AccountCard staffCase={staffCase} />
                     <IdPhotos credential={credential} />
                 </>
@@ -128,7 +129,7 @@ export function IdentityReview({
                 autoCorrect={false}
                 autoComplete="off"
             />
-            <HintList hints={hints} />
+            <HintList hints={hints.filter((hint) => !isStandingHint(hint))} />
             <Stack gap="xs">
                 {CHECKS.map((name) => (
                     <Checkbox

@@ -11,7 +11,7 @@ import { Stack } from "../../common/Stack"
 import { BackedSpecialtyField } from "../verification/BackedSpecialtyField"
 import { CaseLayout } from "./CaseLayout"
 import { DecisionBar } from "./DecisionBar"
-import { HintList } from "./HintList"
+import { HintList, isStandingHint } from "./HintList"
 import { LicenseClaim } from "./LicenseClaim"
 import { NameField } from "./NameField"
 import { RegistryDetails } from "./RegistryDetails"
@@ -33,16 +33,19 @@ export function LicenseReview({ desk, credential }: ReviewProps): ReactElement {
         <CaseLayout
             desk={desk}
             evidence={
-                <Stack gap="none">
-                    <LicenseClaim desk={desk} credential={credential} />
-                    <Button
-                        variant="link"
-                        icon="timer-sand"
-                        label={t("license.postpone")}
-                        isDisabled={isDisabled}
-                        onPress={postpone}
-                    />
-                </Stack>
+                <>
+                    <HintList hints={hints.filter(isStandingHint)} />
+                    <Stack gap="none">
+                        <LicenseClaim desk={desk} credential={credential} />
+                        <Button
+                            variant="link"
+                            icon="timer-sand"
+                            label={t("license.postpone")}
+                            isDisabled={isDisabled}
+                            onPress={postpone}
+                        />
+                    </Stack>
+                </>
             }
             footer={
                 <DecisionBar
@@ -71,7 +74,7 @@ export function LicenseReview({ desk, credential }: ReviewProps): ReactElement {
                 isDisabled={isDisabled}
             />
             <RegistryDetails form={form} isDisabled={isDisabled} />
-            <HintList hints={hints} />
+            <HintList hints={hints.filter((hint) => !isStandingHint(hint))} />
             <ChoiceTiles
                 label={t("license.verdict")}
                 value={registryMatch}

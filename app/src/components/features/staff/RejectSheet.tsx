@@ -7,15 +7,15 @@ import {
     type RejectReason,
 } from "@avalado/contract/verification/rules"
 import { reviewApi } from "@avalado/contract/verification/staffEndpoints"
-import type { ReactElement } from "react"
+import { type ReactElement, useEffect } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import type { Desk } from "../../../hooks/staff/useCaseDesk"
 import { useCheckedForm } from "../../../hooks/useCheckedForm"
 import { useCredentialLook } from "../../../hooks/verification/useCredentialLook"
 import { callApi } from "../../../services/api/client"
-import { showToast } from "../../../store/overlayStore"
-import { saveReviewDraft } from "../../../store/reviewStore"
+import { confirmDiscard, showToast } from "../../../store/overlayStore"
+import { readReviewDraft, saveReviewDraft } from "../../../store/reviewStore"
 import { AppText } from "../../common/AppText"
 import { Button } from "../../common/Button"
 import { InlineAlert } from "../../common/InlineAlert"
@@ -46,12 +46,15 @@ export function RejectSheet({
     const { id, kind, state } = credential
     const { title } = useCredentialLook()(credential)
     const verb = state === "approved" ? "revoke" : "reject"
+    // A change to the case closes the sheet, which must not lose what was typed.
+    const draftName = `${id} rejection`
     const form = useCheckedForm({
         schema: rejectionSchema,
         defaults: {
             reason: (likelyReason ?? "") as RejectReason | "",
             message: "",
             note: "",
+            ...readReviewDraft(draftName),
         },
         toInput: (values) => ({
             ...values,
@@ -63,16 +66,23 @@ export function RejectSheet({
                 callApi(reviewApi.reject, { params: { id }, body }),
             )
             saveReviewDraft(id)
+            saveReviewDraft(draftName)
             onClose()
             showToast(t(`decision.${verb}.done`))
             await desk.advance()
         },
     })
     const reason = form.field("reason")
+    const { message, note } = form.values
+    useEffect(
+        () => saveReviewDraft(draftName, { message, note }),
+        [draftName, message, note],
+    )
 
     async function close(): Promise<void> {
-        const { message, note } = form.values
-        if (!(message || note) || (await form.mayDiscard())) onClose()
+        if ((message || note) && !(await confirmDiscard())) return
+        saveReviewDraft(draftName)
+        onClose()
     }
 
     return (

@@ -15,7 +15,7 @@ export function VerifiedMark({
         <Row>
             {state === "verified" ? (
                 <Tag
-                    tone="success"
+                    tone="accent"
                     icon="check-decagram"
                     label={t("mark.verified")}
                 />
