@@ -271,6 +271,7 @@ CREATE TABLE "cases" (
 	"reviewer_id" uuid,
 	"claimed_until" timestamp (3) with time zone,
 	"postponed_until" timestamp (3) with time zone,
+	"verified_state" text DEFAULT 'unverified' NOT NULL,
 	"is_waiting" boolean DEFAULT false NOT NULL,
 	"sorted_at" timestamp (3) with time zone NOT NULL,
 	"has_pending_identity" boolean DEFAULT false NOT NULL,
@@ -397,7 +398,8 @@ CREATE INDEX "profile_views_day_index" ON "profile_views" USING btree ("day");--
 CREATE INDEX "cases_waiting_index" ON "cases" USING btree ("sorted_at","professional_id") WHERE is_waiting;--> statement-breakpoint
 CREATE INDEX "cases_profession_index" ON "cases" USING btree ("profession","sorted_at","professional_id");--> statement-breakpoint
 CREATE INDEX "cases_sorted_at_professional_id_index" ON "cases" USING btree ("sorted_at","professional_id");--> statement-breakpoint
-CREATE INDEX "cases_reviewer_id_index" ON "cases" USING btree ("reviewer_id");--> statement-breakpoint
+CREATE INDEX "cases_state_index" ON "cases" USING btree ("verified_state","sorted_at","professional_id");--> statement-breakpoint
+CREATE INDEX "cases_reviewer_index" ON "cases" USING btree ("reviewer_id","is_waiting","sorted_at");--> statement-breakpoint
 CREATE INDEX "cases_postponed_until_index" ON "cases" USING btree ("postponed_until") WHERE postponed_until is not null;--> statement-breakpoint
 CREATE INDEX "cases_names_index" ON "cases" USING gin ("folded_names" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "credentials_user_id_index" ON "credentials" USING btree ("user_id");--> statement-breakpoint
