@@ -41,15 +41,19 @@ async function countReach(
     professionalId: string,
     firstDay: string,
 ): Promise<number> {
-    // Counting the column leaves out the null of anonymous views.
-    const rows = await rowsOf<{ reach: number }>(
-        db,
-        sql`select count(viewer_id) as reach from (
+    return db.transaction(async (tx) => {
+        // With the default, a large audience spills to disk.
+        await tx.execute(sql`set local work_mem = '32MB'`)
+        // Counting the column leaves out the null of anonymous views.
+        const rows = await rowsOf<{ reach: number }>(
+            tx,
+            sql`select count(viewer_id) as reach from (
             select viewer_id from profile_views where professional_id = ${professionalId} and day >= ${firstDay}
             union select viewer_id from post_impressions where author_id = ${professionalId} and day >= ${firstDay}
         ) viewers`,
-    )
-    return only(rows).reach
+        )
+        return only(rows).reach
+    })
 }
 
 /** Among the posts that can still be shown. A tie goes to the newer one. */
