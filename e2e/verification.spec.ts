@@ -122,6 +122,16 @@ for (const width of [390, 1280]) {
             desk.goto(`${server.url}/app/staff/cases/${person.id}`)
 
         await expect(desk.getByRole("img", { name: "Front" })).toBeVisible()
+        const photo = desk.getByRole("img", { name: "Front" })
+        const whole = (await photo.boundingBox())!
+        await button(desk, "Zoom in: Front").click()
+        const zoomed = (await photo.boundingBox())!
+        expect(zoomed.width).toBeCloseTo(whole.width * 1.6, 0)
+        await desk.mouse.move(whole.x + 100, whole.y + 100)
+        await desk.mouse.down()
+        await desk.mouse.move(whole.x + 150, whole.y + 100, { steps: 5 })
+        await desk.mouse.up()
+        expect((await photo.boundingBox())!.x).toBeGreaterThan(zoomed.x + 30)
         await fillIdentity(desk)
         await button(desk, "Approve identity").click()
         await desk

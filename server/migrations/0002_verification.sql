@@ -19,3 +19,6 @@ END $$;--> statement-breakpoint
 CREATE CONSTRAINT TRIGGER credentials_license_needs_identity
     AFTER INSERT OR UPDATE OF state ON credentials DEFERRABLE INITIALLY DEFERRED
     FOR EACH ROW EXECUTE FUNCTION require_identity_for_licenses();
+--> statement-breakpoint
+-- A reviewer's cases are nearly all decided. Without knowing so, "mine" walks the whole queue.
+CREATE STATISTICS cases_reviewer_statistics (mcv) ON reviewer_id, is_waiting FROM cases;
