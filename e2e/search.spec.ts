@@ -152,7 +152,7 @@ test("a late page of the old search is dropped when the city changes", async ({
     }).toPass({ intervals: [100] })
 
     await button(page, "Filters").click()
-    await button(page, "City").click()
+    await button(page, /^City$/).click()
     await page.getByRole("dialog").getByRole("searchbox").fill("tizimin")
     await page.getByRole("radio", { name: /^Tizimín/ }).click()
     await button(page, "Show 2 results").click()

@@ -15,7 +15,7 @@ export const stops: Stop[] = [
     {
         name: "typed city",
         as: "client",
-        path: "search?q=sicologa en guadalupe",
+        path: "search?q=sicologa en juarez",
         isInDocs: true,
     },
     {
