@@ -31,8 +31,6 @@ export const search = defineTexts({
         withUnverified: "Incluir sin verificar",
         placeWithUnverified: "{{place}}, incluso sin verificar",
         card: {
-            verified: "Verificado",
-            unverified: "Sin verificar",
             identity: "Identidad",
             license: "Cédula",
             backed: "Especialidad con cédula",
@@ -85,8 +83,6 @@ export const search = defineTexts({
         withUnverified: "Include unverified",
         placeWithUnverified: "{{place}}, unverified too",
         card: {
-            verified: "Verified",
-            unverified: "Not verified",
             identity: "Identity",
             license: "License",
             backed: "Licensed specialty",

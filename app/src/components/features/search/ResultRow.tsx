@@ -14,11 +14,8 @@ import { ListRow } from "../../common/ListRow"
 import { RatingStars } from "../../common/RatingStars"
 import { Row } from "../../common/Row"
 import { Tag } from "../../common/Tag"
-
-const BADGE_ICONS = {
-    identity: "card-account-details-outline",
-    license: "school-outline",
-} as const
+import { KIND_ICONS } from "../verification/kindIcons"
+import { VerifiedMark } from "../verification/VerifiedMark"
 
 interface ResultRowProps {
     card: Card
@@ -70,20 +67,12 @@ export const ResultRow = memo(function ResultRow({
                 )}
             </Row>
             <Row wrap gap="xs" style={styles.tags}>
-                {card.verifiedState === "verified" ? (
-                    <Tag
-                        tone="success"
-                        icon="check-decagram"
-                        label={t("card.verified")}
-                    />
-                ) : (
-                    <Tag label={t("card.unverified")} />
-                )}
+                <VerifiedMark state={card.verifiedState} />
                 {card.badges.map(({ kind }, at) => (
                     <Tag
                         key={at}
                         tone="accent"
-                        icon={BADGE_ICONS[kind]}
+                        icon={KIND_ICONS[kind]}
                         label={t(`card.${kind}`)}
                     />
                 ))}
