@@ -3,8 +3,6 @@ import { defineTexts } from "../defineTexts"
 export const profiles = defineTexts({
     es: {
         title: "Perfil",
-        verified: "Verificado",
-        unverified: "Sin verificar",
         unverifiedNotice:
             "Este perfil no ha completado la verificación de identidad y cédula profesional.",
         ownUnverifiedNotice:
@@ -67,8 +65,6 @@ export const profiles = defineTexts({
     },
     en: {
         title: "Profile",
-        verified: "Verified",
-        unverified: "Not verified",
         unverifiedNotice:
             "This profile has not completed the check of identity and professional license.",
         ownUnverifiedNotice:

@@ -12,9 +12,9 @@ import { IconButton } from "../../common/IconButton"
 import { ProfileHead } from "../../common/ProfileHead"
 import { RatingStars } from "../../common/RatingStars"
 import { Row } from "../../common/Row"
-import { Tag } from "../../common/Tag"
 import { FollowButton } from "../posts/FollowButton"
 import { SafetyActions } from "../safety/SafetyActions"
+import { VerifiedMark } from "../verification/VerifiedMark"
 import type { ProfileSlotProps } from "./ProfileSlot"
 
 export function ProfileSummary(props: ProfileSlotProps): ReactElement {
@@ -50,19 +50,7 @@ export function ProfileSummary(props: ProfileSlotProps): ReactElement {
             }
         >
             <Row justify="center" style={styles.line}>
-                {profile.verifiedState === "verified" ? (
-                    <Tag
-                        tone="accent"
-                        icon="check-decagram"
-                        label={t("verified")}
-                    />
-                ) : (
-                    <Tag
-                        tone="neutral"
-                        icon="help-circle-outline"
-                        label={t("unverified")}
-                    />
-                )}
+                <VerifiedMark state={profile.verifiedState} />
                 {profile.ratingCount > 0 && (
                     <RatingStars
                         value={profile.ratingAvg}
