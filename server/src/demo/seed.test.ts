@@ -4,10 +4,7 @@ import { afterEach, beforeEach, expect, test, vi } from "vitest"
 import { users } from "../accounts/tables"
 import { profiles } from "../profiles/tables"
 import { startTestServer, type TestServer } from "../testing/server"
-import { seedModeration } from "./moderation"
 import { seedDemo } from "./seed"
-
-vi.mock("./moderation", { spy: true })
 
 let server: TestServer
 beforeEach(async () => {
@@ -19,7 +16,10 @@ const signIn = (email: string) =>
     server.anonymous.post("/auth/login", { email, password: "avalado-demo" })
 
 test("a seed that fails leaves nothing, and the next start seeds once", async () => {
-    vi.mocked(seedModeration).mockRejectedValueOnce(new Error("disk full"))
+    // The first file is written after the accounts.
+    vi.spyOn(server.context.storage, "put").mockRejectedValueOnce(
+        new Error("disk full"),
+    )
     await expect(seedDemo(server.context, { isEmpty: false })).rejects.toThrow(
         "disk full",
     )

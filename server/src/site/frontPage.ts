@@ -92,8 +92,9 @@ function form(
 function row(visit: Visit, profile: NamedProfile): Markup {
     const trade = [
         professionLabel(profile.profession, visit.language),
-        ...profile.specialties
-            .slice(0, 1)
+        // Beside "Verified", a specialty that no license backs would mislead.
+        ...profile.badges
+            .flatMap(({ specialty }) => specialty ?? [])
             .map((text) => specialtyLabel(text, visit.language)),
     ]
     return html`<li>

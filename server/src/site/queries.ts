@@ -15,7 +15,6 @@ import {
     profileColumns,
 } from "../profiles/profiles"
 import { isListed, profiles } from "../profiles/tables"
-import { SITEMAP_SIZE } from "./sizes"
 
 const IS_PUBLIC = and(isListed(profiles), isVisibleTo(null, profiles.userId))
 const positionSchema = z.tuple([z.int32(), idSchema])
@@ -70,6 +69,9 @@ export async function listPublicProfiles(
         nextCursor: last ? encodeCursor([last.ratingCount, last.userId]) : null,
     }
 }
+
+// A tenth of what the protocol allows, so that each sitemap is quick to make.
+const SITEMAP_SIZE = 5000
 
 /** The slug that each sitemap starts at. */
 export async function listSitemapStarts(db: Db): Promise<string[]> {
