@@ -1,7 +1,10 @@
 // Draws the icons and the splash mark: `npx tsx app/scripts/drawBrand.mts`.
 import path from "node:path"
 import sharp from "sharp"
-import { darkTheme as dark, lightTheme as light } from "../src/config/theme/palettes"
+import {
+    darkTheme as dark,
+    lightTheme as light,
+} from "../src/config/theme/palettes"
 
 const FOLDER = path.resolve(import.meta.dirname, "../src/assets/brand")
 const POINTS = 10
@@ -28,11 +31,17 @@ function onDisc({ colors }: typeof light): string {
 
 async function draw(name: string, size: number, shapes: string): Promise<void> {
     const picture = `<svg xmlns="http://www.w3.org/2000/svg" width="${size}" height="${size}" viewBox="-50 -50 100 100">${shapes}</svg>`
-    await sharp(Buffer.from(picture)).png({ compressionLevel: 9 }).toFile(path.join(FOLDER, `${name}.png`))
+    await sharp(Buffer.from(picture))
+        .png({ compressionLevel: 9 })
+        .toFile(path.join(FOLDER, `${name}.png`))
 }
 
 const { fill, onFill, accent } = light.colors
-await draw("icon", 1024, `<rect x="-50" y="-50" width="100" height="100" fill="${fill}"/>${seal(onFill, 0.66)}`)
+await draw(
+    "icon",
+    1024,
+    `<rect x="-50" y="-50" width="100" height="100" fill="${fill}"/>${seal(onFill, 0.66)}`,
+)
 // Android crops this layer to its middle two thirds.
 await draw("adaptive", 1024, seal(onFill, 0.46))
 await draw("notification", 96, seal(onFill, 0.92))

@@ -69,14 +69,12 @@ test("every feature's rows, files, sequences and rules come back the same", asyn
     const [source, target] = [await newSource("demo"), await newTarget()]
     const before = await within("demo", source, async (context) => {
         await seedDemo(context, { isEmpty: false })
-        await context.db
-            .insert(users)
-            .values({
-                id: newId(),
-                displayName: 'a "b", (c) \\ {d}\n😀',
-                phone: "",
-                createdAt: new Date(),
-            })
+        await context.db.insert(users).values({
+            id: newId(),
+            displayName: 'a "b", (c) \\ {d}\n😀',
+            phone: "",
+            createdAt: new Date(),
+        })
         await context.storage.put("ab/vacio", Buffer.alloc(0))
         return describeData(context)
     })
