@@ -94,6 +94,8 @@ test("staff enrol an authenticator, then need its code", async ({ page }) => {
     await codeField.fill(firstCode)
     await expect(page.getByRole("tablist")).toBeVisible()
 
+    // From outside the app, which would save its sign-in again.
+    await page.goto(`${server.url}/robots.txt`)
     await page.evaluate(() => sessionStorage.clear())
     await page.goto(`${server.url}/app/`)
     await signIn(page, email, password)
