@@ -258,3 +258,40 @@ test("a held or changed case cannot be decided, and warnings are put to the revi
         "pending",
     )
 })
+
+test("a reviewer rotates a photo, visits the registry without losing what was typed, and postpones", async ({
+    server,
+    open,
+}) => {
+    const person = await createProfessional(server)
+    const staff = await createStaff(server)
+    const identity = await ok(sendIdentity(person))
+    const { licenseNumber } = await ok(sendLicense(person))
+    const registryUrl = `${server.url}/robots.txt`
+    server.context.settings.REGISTRY_URL = registryUrl
+
+    const page = await open(staff, `staff/cases/${person.id}`)
+    await page.context().grantPermissions(["clipboard-read", "clipboard-write"])
+    await page
+        .getByRole("button", { name: /^Rotate/ })
+        .first()
+        .click()
+    await expect(page.locator('[style*="rotate(90deg)"]')).toHaveCount(1)
+
+    await ok(deskOf(staff).approve(identity))
+    await page.reload()
+    await button(page, "Same as on the ID").click()
+    await page.getByRole("button", { name: /^Copy/ }).click()
+    await expect
+        .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+        .toBe(licenseNumber)
+    const tab = page.context().waitForEvent("page")
+    await page.getByRole("button", { name: /^Open.*registry/ }).click()
+    await expect(await tab).toHaveURL(registryUrl)
+    await (await tab).close()
+    await expect(page.getByRole("textbox").first()).toHaveValue(
+        "PÉREZ LUNA PABLO",
+    )
+    await button(page, "The registry is down: postpone").click()
+    await expect(page.getByText(/Case postponed for/)).toBeVisible()
+})

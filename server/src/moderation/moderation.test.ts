@@ -1,9 +1,10 @@
 import { sql } from "drizzle-orm"
 import { expect, test } from "vitest"
+import { writePdf } from "../demo/content/pdf"
 import { rowsOf } from "../platform/database/queries"
 import { at, createPractice, MONDAY } from "../testing/booking"
 import { deskOf, editProfile } from "../testing/credentials"
-import { storedKeys, uploadImage } from "../testing/media"
+import { storedKeys, upload, uploadImage } from "../testing/media"
 import {
     createClient,
     createProfessional,
@@ -151,6 +152,10 @@ test("Acceptance 12: after deletion no table or file holds the person", async ()
     const desk = deskOf(staff)
     await desk.verify(leaver)
     const { mediaUrl } = await publishImage(leaver, { caption: name })
+    const pdf = await ok(
+        upload(leaver, "post", writePdf("Guía", ["Hola"]), "guia.pdf"),
+    )
+    await publish(leaver, { type: "pdf", text: null, mediaUrl: pdf.url })
     const unused = await uploadImage(leaver, "post")
     const socket = await openSocket(server, leaver)
     await socket.say(client.id, `Soy ${name}`)
@@ -199,7 +204,7 @@ test("Acceptance 12: after deletion no table or file holds the person", async ()
     expect((await ok(client.get(`/appointments/${id}`))).state).toBe(
         "cancelled",
     )
-    for (const url of [photoUrl, mediaUrl, unused, picture.mediaUrl]) {
+    for (const url of [photoUrl, mediaUrl, pdf.url, unused, picture.mediaUrl]) {
         expect((await client.get(url)).status).toBe(404)
     }
     server.clock.advance(ERASURE_DELAY_MS)
