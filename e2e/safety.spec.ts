@@ -135,3 +135,67 @@ test("Acceptance 12: deletion ends sign-in, cancels appointments and leaves Form
     await expect(profile.getByText("Former user")).toBeVisible()
     await expect(profile.getByText("Muy buena atención")).toBeVisible()
 })
+
+test("staff follow a report to its case, dismiss one, suspend on another and lift it", async ({
+    server,
+    open,
+}) => {
+    const name = "Fausto Impostor"
+    const accused = await createProfessional(server, { displayName: name })
+    const [reporter, staff] = [
+        await createClient(server),
+        await createStaff(server),
+    ]
+    const report = () =>
+        ok(
+            reporter.post("/reports", {
+                targetType: "profile",
+                targetId: accused.id,
+                reason: "false_credentials",
+            }),
+        )
+    await report()
+    const page = await open(staff, "staff/reports")
+    const card = page.getByTestId("report-group").filter({ hasText: name })
+    await card.getByRole("button", { name: "Review their credentials" }).click()
+    await expect(page).toHaveURL(new RegExp(`staff/cases/${accused.id}`))
+    await open(staff, "staff/reports")
+    await card.getByRole("button", { name: "Dismiss" }).click()
+    await expect(card).toHaveCount(0)
+
+    await report()
+    await page.reload()
+    await card.getByRole("button", { name: "Suspend account" }).click()
+    await page.getByRole("button", { name: "Suspend", exact: true }).click()
+    await expect(page.getByText("Account suspended.")).toBeVisible()
+    expect((await accused.get("/me")).status).toBe(403)
+    await page.getByRole("button", { name: "Suspended accounts" }).click()
+    await page.getByRole("button", { name: `Reinstate: ${name}` }).click()
+    await page.getByRole("button", { name: "Reinstate", exact: true }).click()
+    await expect(page.getByText("Account reinstated.")).toBeVisible()
+    expect((await accused.get("/me")).status).toBe(200)
+})
+
+test("a profile stays readable after a restart with the server out of reach", async ({
+    server,
+    open,
+}) => {
+    const bio = "Atiendo también sin conexión."
+    const professional = await createProfessional(server, { bio })
+    const page = await open(
+        await createClient(server),
+        `pro/${professional.id}`,
+    )
+    await expect(page.getByText(bio)).toBeVisible()
+    await expect
+        .poll(() =>
+            page.evaluate(() => JSON.stringify([localStorage, sessionStorage])),
+        )
+        .toContain(bio)
+    await page.route(
+        (url) => !url.pathname.startsWith("/app/"),
+        (route) => route.abort(),
+    )
+    await page.reload()
+    await expect(page.getByText(bio)).toBeVisible()
+})
