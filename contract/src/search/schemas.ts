@@ -12,6 +12,8 @@ const verifiedOnly = z
     .default(false)
 
 export const searchQuery = pageQuery.extend({
+    /** Longer than other lists' cursors, because it names who has been listed. */
+    cursor: z.string().max(2000).optional(),
     q: queryText,
     /** A municipality, metro area or state. A city named in `q` replaces it. */
     city: z.string().trim().max(60).optional(),

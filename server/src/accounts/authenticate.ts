@@ -6,8 +6,9 @@ import { eq, sql } from "drizzle-orm"
 import type { FastifyRequest } from "fastify"
 import type { Context } from "../platform/context"
 import { preparedOnce } from "../platform/database/prepared"
+import type { Db } from "../platform/database/types"
 import { ApiError } from "../platform/errors"
-import type { Caller } from "../platform/http/caller"
+import type { Caller, ReadAlong } from "../platform/http/caller"
 import { sessions, users } from "./tables"
 import { accessTokens } from "./tokens"
 
@@ -18,28 +19,43 @@ export function requireActive(status: AccountStatus): void {
     if (status === "deleted") throw new ApiError(accountErrors.account_deleted)
 }
 
-const sessionUser = preparedOnce((db) =>
-    db
-        .select({
-            id: users.id,
-            role: users.role,
-            status: users.status,
-            isProfessional: users.isProfessional,
-            termsAcceptedAt: users.termsAcceptedAt,
-        })
-        .from(sessions)
-        .innerJoin(users, eq(users.id, sessions.userId))
-        .where(eq(sessions.id, sql.placeholder("sid")))
-        .prepare("session_user"),
-)
+type SessionUser = Omit<Caller, "sessionId" | "tokenExpiresAt"> & {
+    status: AccountStatus
+}
+type SessionReader = (db: Db) => {
+    execute(values: { sid: string }): Promise<SessionUser[]>
+}
+
+const NOTHING: ReadAlong = { name: "user", value: sql`null` }
+
+const sessionReader = (along: ReadAlong): SessionReader =>
+    preparedOnce((db) =>
+        db
+            .select({
+                id: users.id,
+                role: users.role,
+                status: users.status,
+                isProfessional: users.isProfessional,
+                termsAccepted: sql<boolean>`${users.termsAcceptedAt} is not null`,
+                along: along.value,
+            })
+            .from(sessions)
+            .innerJoin(users, eq(users.id, sessions.userId))
+            .where(eq(sessions.id, sql.placeholder("sid")))
+            .prepare(`session_${along.name}`),
+    )
+
+const readers = new Map<ReadAlong, SessionReader>()
 
 /** Reads the database each time, so that suspension and sign-out act at once. */
 export async function authenticate(
     context: Context,
     token: string,
+    along: ReadAlong = NOTHING,
 ): Promise<Caller> {
     const { sid, exp } = accessTokens.read(context, token)
-    const [user] = await sessionUser(context.db).execute({ sid })
+    if (!readers.has(along)) readers.set(along, sessionReader(along))
+    const [user] = await readers.get(along)!(context.db).execute({ sid })
     if (!user) throw new ApiError(commonErrors.unauthenticated)
     requireActive(user.status)
     return {
@@ -47,8 +63,9 @@ export async function authenticate(
         sessionId: sid,
         role: user.role,
         isProfessional: user.isProfessional,
-        termsAccepted: user.termsAcceptedAt !== null,
+        termsAccepted: user.termsAccepted,
         tokenExpiresAt: new Date(exp * 1000),
+        along: user.along,
     }
 }
 
@@ -68,10 +85,10 @@ export async function authorize(
     context: Context,
     request: FastifyRequest,
 ): Promise<void> {
-    const { access } = request.routeOptions.config
+    const { access, readAlong } = request.routeOptions.config
     if (request.is404 || access === "public") return
     const token = request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1]
     if (!token || !access) throw new ApiError(commonErrors.unauthenticated)
-    request.caller = await authenticate(context, token)
+    request.caller = await authenticate(context, token, readAlong)
     requireAccess(request.caller, access)
 }

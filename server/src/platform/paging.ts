@@ -8,6 +8,13 @@ export function encodeCursor(position: unknown): string {
     return Buffer.from(JSON.stringify(position)).toString("base64url")
 }
 
+export function staleCursor(): Error {
+    return invalidField("cursor", {
+        es: "Esta página ya no es válida. Vuelve a cargar la lista.",
+        en: "This page is no longer valid. Load the list again.",
+    })
+}
+
 export function decodeCursor<S extends z.ZodType>(
     cursor: string,
     schema: S,
@@ -17,10 +24,7 @@ export function decodeCursor<S extends z.ZodType>(
             JSON.parse(Buffer.from(cursor, "base64url").toString()),
         )
     } catch {
-        throw invalidField("cursor", {
-            es: "Esta página ya no es válida. Vuelve a cargar la lista.",
-            en: "This page is no longer valid. Load the list again.",
-        })
+        throw staleCursor()
     }
 }
 

@@ -3,6 +3,7 @@ import fc from "fast-check"
 import { expect, onTestFinished, test } from "vitest"
 import { block, unblock } from "../accounts/blocks"
 import { users } from "../accounts/tables"
+import { DAY_MS } from "../platform/clock"
 import { profiles } from "../profiles/tables"
 import { TEST_DATABASE_URL } from "../testing/databases"
 import { createClient } from "../testing/people"
@@ -112,6 +113,77 @@ test("results, order and counts equal a plain scan after every change, on both i
     await fc.assert(step, { seed: 4, numRuns: 250, endOnFailure: true })
     expect(nonEmpty).toBeGreaterThan(150)
 }, 60_000)
+
+test("each page is the best of those not yet listed, however ranks move between pages", async () => {
+    const instances = [server, await secondInstance()]
+    const viewer = await createClient(server)
+    const people = fc.sample(listing, { seed: 2, numRuns: 300 })
+    const ids = await list(
+        server,
+        people.map((each) => ({ ...each, city: "14039" })),
+    )
+    const moves = fc.array(fc.tuple(oneOf(ids), fc.oneof(rating, decision)), {
+        minLength: 60,
+        maxLength: 60,
+    })
+    const walk = fc.asyncProperty(
+        moves,
+        oneOf(["relevance", "rating"] as const),
+        fc.integer({ min: 30, max: 50 }),
+        async (changes, sort, limit) => {
+            const asked = { words: [], city: "14039", verified: false, sort }
+            const query = { city: asked.city, sort, limit: String(limit) }
+            const listed: string[] = []
+            for (
+                let cursor: string | null = "", at = 0;
+                cursor !== null;
+                at++
+            ) {
+                const page = await find(viewer.on(instances[at % 2]!), {
+                    ...query,
+                    cursor,
+                })
+                const shown = page.items.map(
+                    (card) => `${card.displayName} ${card.userId}`,
+                )
+                const scan = await plainScan(server.db, viewer.id, asked)
+                expect(shown).toEqual(
+                    scan.people
+                        .filter((each) => !listed.includes(each))
+                        .slice(0, limit),
+                )
+                listed.push(...shown)
+                cursor = page.nextCursor
+                for (const [id, move] of changes.splice(0, 6)) {
+                    await server.db
+                        .update(profiles)
+                        .set(move)
+                        .where(eq(profiles.userId, id))
+                }
+            }
+            expect(listed).toHaveLength(ids.length)
+        },
+    )
+    await fc.assert(walk, { seed: 5, numRuns: 4, endOnFailure: true })
+}, 60_000)
+
+test("a long list left for a day must be loaded again", async () => {
+    await list(server, Array(160).fill({ displayName: "Olga Urquiza" }))
+    const query = { q: "urquiza", limit: "50" }
+    const pages = await findPages(await createClient(server), query)
+    expect(pages.map((page) => page.items.length)).toEqual([50, 50, 50, 10])
+    server.clock.advance(DAY_MS + 1)
+    await server.sweep()
+    const late = new URLSearchParams({
+        ...query,
+        cursor: pages[2]!.nextCursor!,
+    })
+    const reply = await (await createClient(server)).get(`/search?${late}`)
+    expect(reply).toMatchObject({
+        status: 422,
+        body: { fields: { cursor: expect.any(String) } },
+    })
+})
 
 test.runIf(TEST_DATABASE_URL)(
     "a change that began first but commits last is not missed, and holds nobody up",

@@ -1,20 +1,8 @@
 import type { SearchOrder } from "@avalado/contract/search/schemas"
-import * as z from "zod"
-import { decodeCursor, encodeCursor } from "../platform/paging"
 import type { Directory } from "./index/Directory"
 import type { Bits } from "./index/Postings"
 import { TERM } from "./index/terms"
 import type { Matches } from "./query/matches"
-
-/** The same on every instance, since slots come from the database. */
-const positionSchema = z.tuple([z.int(), z.int(), z.int()])
-type Position = [cost: number, standing: number, slot: number]
-
-interface PageRequest {
-    sort: SearchOrder
-    limit: number
-    cursor?: string
-}
 
 /** Who has a license for a specialty that the text asks for. */
 function backedIn({ postings }: Directory, matches: Matches): Bits | undefined {
@@ -25,41 +13,28 @@ function backedIn({ postings }: Directory, matches: Matches): Bits | undefined {
     return terms.length > 0 ? postings.anyOf(terms) : undefined
 }
 
-/** One page of the matches that are in `shown`. */
-export function rankPage(
+/** The first `size` of the matches that are among the `candidates`. */
+export function rank(
     directory: Directory,
     matches: Matches,
-    shown: Bits,
-    { sort, limit, cursor }: PageRequest,
-): { slots: number[]; nextCursor: string | null } {
-    const last = cursor ? decodeCursor(cursor, positionSchema) : undefined
+    candidates: Bits,
+    sort: SearchOrder,
+    size: number,
+): number[] {
     const isByRating = sort === "rating"
-    const levels: Matches["levels"] = isByRating ? [[0, shown]] : matches.levels
+    const levels: Matches["levels"] = isByRating
+        ? [[0, candidates]]
+        : matches.levels
     const favoured = isByRating ? undefined : backedIn(directory, matches)
-    const positions: Position[] = []
-    for (const [cost, bits] of levels) {
-        // One more than the page tells whether another follows.
-        const size = limit + 1 - positions.length
-        if (size === 0) break
-        if (last && cost < last[0]) continue
+    const slots: number[] = []
+    for (const [, bits] of levels) {
+        if (slots.length === size) break
         const leaders = directory.standings[sort].best({
-            sets: [bits, shown],
+            sets: [bits, candidates],
             favoured,
-            after:
-                cost === last?.[0]
-                    ? { standing: last[1], slot: last[2] }
-                    : undefined,
-            size,
+            size: size - slots.length,
         })
-        for (const { standing, slot } of leaders) {
-            positions.push([cost, standing, slot])
-        }
+        for (const { slot } of leaders) slots.push(slot)
     }
-    return {
-        slots: positions.slice(0, limit).map(([, , slot]) => slot),
-        nextCursor:
-            positions.length > limit
-                ? encodeCursor(positions[limit - 1])
-                : null,
-    }
+    return slots
 }

@@ -200,9 +200,14 @@ describe("order", () => {
         )
         const first = await find(client, { limit: "2" })
         await server.db.delete(profiles).where(eq(profiles.userId, ids[1]!))
-        await list(server, [{ displayName: "Eva Nueva", ...verified() }])
+        const [newcomer] = await list(server, [
+            { displayName: "Eva Nueva", ...verified() },
+        ])
         const second = await find(client, { cursor: first.nextCursor! })
-        expect(second.items.map((card) => card.userId)).toEqual(ids.slice(2))
+        expect(second.items.map((card) => card.userId)).toEqual([
+            newcomer,
+            ...ids.slice(2),
+        ])
     })
 })
 

@@ -27,7 +27,7 @@ import {
     understand,
     type Understanding,
 } from "./query/understand"
-import { rankPage } from "./ranking"
+import { rank } from "./ranking"
 import { splitWords } from "./vocabulary/words"
 
 const MOST_CITY_CHOICES = 4
@@ -105,10 +105,21 @@ function findWaysOut(
     return count > 0 ? [{ ...filters, q, count }] : []
 }
 
-export function search(view: View, query: SearchQuery): SearchResults {
+export interface Found {
+    results: Omit<SearchResults, "nextCursor">
+    /** This page's slots, if another page follows. */
+    passed: number[] | null
+}
+
+/** The page that follows those already `listed`. */
+export function search(
+    view: View,
+    query: SearchQuery,
+    listed: number[],
+): Found {
     const { directory } = view
     const { postings } = directory
-    const { verified } = query
+    const { verified, sort, limit } = query
     const chosen = readCity(query.city)
     const words = splitWords(query.q)
     const understanding = understand(view, query.q, words)
@@ -120,14 +131,16 @@ export function search(view: View, query: SearchQuery): SearchResults {
         verified: false,
     })
     const shown = applyFilters(postings, inCity, { city: null, verified })
-    const { slots, nextCursor } = rankPage(directory, matches, shown, query)
+    const unlisted = postings.without(shown, listed)
+    // One more than the page tells whether another follows.
+    const leaders = rank(directory, matches, unlisted, sort, limit + 1)
+    const slots = leaders.slice(0, limit)
     const items = slots.map((slot) => directory.cards.get(slot))
     markSpecialties(items, matches)
     // A correction is told even when the filters leave nobody.
     const example = items[0] ?? anyCardOf(view, matches)
-    return {
+    const results = {
         items,
-        nextCursor,
         total: inCity.size(),
         verifiedTotal: inCity.intersection_size(postings.anyOf([VERIFIED])),
         city,
@@ -137,6 +150,7 @@ export function search(view: View, query: SearchQuery): SearchResults {
             ? findWaysOut(view, matches, { city, verified })
             : [],
     }
+    return { results, passed: leaders.length > limit ? slots : null }
 }
 
 export function countPlaces(

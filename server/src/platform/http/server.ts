@@ -8,11 +8,8 @@ import Fastify, {
     type FastifyInstance,
     LogController,
 } from "fastify"
-import {
-    jsonSchemaTransform,
-    serializerCompiler,
-} from "fastify-type-provider-zod"
-import type * as z from "zod"
+import { jsonSchemaTransform } from "fastify-type-provider-zod"
+import * as z from "zod"
 import { MINUTE_MS } from "../clock"
 import type { Context } from "../context"
 import { ApiError } from "../errors"
@@ -29,7 +26,12 @@ export interface DeclaredRoute {
 const BODY_LIMIT_BYTES = 64 * 1024
 
 function useZod(http: FastifyInstance): void {
-    http.setSerializerCompiler(serializerCompiler)
+    http.setSerializerCompiler<z.ZodType>(({ schema }) => {
+        // Compiled on first use, which keeps the start quick.
+        let compiled: z.ZodType | undefined
+        return (data) =>
+            JSON.stringify((compiled ??= z.compile(schema)).parse(data))
+    })
     http.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input) => {
         const result = check(schema, input ?? {})
         if (result.isValid) return { value: result.value }

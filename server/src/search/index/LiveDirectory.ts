@@ -1,14 +1,14 @@
+import { setImmediate as nextTurn } from "node:timers/promises"
 import { sql } from "drizzle-orm"
-import { blockedWith, isVisibleTo } from "../../accounts/visibility"
-import { preparedOnce } from "../../platform/database/prepared"
+import { isVisibleTo } from "../../accounts/visibility"
 import { only, rowsOf } from "../../platform/database/queries"
 import type { Db } from "../../platform/database/types"
-import { searchSlots } from "../tables"
+import type { Viewer } from "../viewer"
 import type { Entry } from "./CardShelf"
 import { Directory } from "./Directory"
 
 /** Small enough that other requests get their turn during the first load. */
-const BATCH_SIZE = 2000
+const BATCH_SIZE = 500
 
 interface Change {
     slot: number
@@ -22,18 +22,6 @@ export interface View {
     hiddenSlots: number[]
 }
 
-export const viewerState = preparedOnce((db) =>
-    db
-        .select({
-            version: sql<number>`coalesce(max(version), 0)`,
-            hiddenSlots: sql<number[]>`array(
-                select (select s.slot from search_slots s where s.user_id = hidden.id)
-                from ${blockedWith(sql.placeholder("viewerId"))} hidden(id))`,
-        })
-        .from(searchSlots)
-        .prepare("search_viewer"),
-)
-
 /** Keeps a directory current with the database, which stays the source of truth. */
 export class LiveDirectory {
     private readonly directory = new Directory()
@@ -42,15 +30,12 @@ export class LiveDirectory {
 
     constructor(private readonly db: Db) {}
 
-    /** The view holds every change that was committed before the call, on any instance. */
+    /** The view holds every change up to the viewer's version, from any instance. */
     async read<Result>(
-        viewerId: string,
+        { version, hiddenSlots }: Viewer,
         work: (view: View) => Result,
     ): Promise<Result> {
-        const state = only(await viewerState(this.db).execute({ viewerId }))
-        while (this.version < state.version) await this.catchUp()
-        // A blocked client has no slot.
-        const hiddenSlots = state.hiddenSlots.filter(Number.isInteger)
+        while (this.version < version) await this.catchUp()
         const { directory } = this
         return directory.postings.briefly(() =>
             work({ directory, hiddenSlots }),
@@ -69,17 +54,26 @@ export class LiveDirectory {
             const rows = await rowsOf<{ size: number }>(this.db, size)
             this.directory.reserve(only(rows).size)
         }
-        for (let isFull = true; isFull;) {
-            const changes = await this.readChanges()
-            for (const { slot, version, card } of changes) {
-                this.directory.put(slot, card)
-                this.version = version
-            }
-            isFull = changes.length === BATCH_SIZE
+        let changes = await this.readChanges(this.version)
+        while (changes.length === BATCH_SIZE) {
+            // The database reads the next batch while this one is indexed.
+            const [next] = await Promise.all([
+                this.readChanges(changes.at(-1)!.version),
+                nextTurn(changes).then((batch) => this.apply(batch)),
+            ])
+            changes = next
+        }
+        this.apply(changes)
+    }
+
+    private apply(changes: Change[]): void {
+        for (const { slot, version, card } of changes) {
+            this.directory.put(slot, card)
+            this.version = version
         }
     }
 
-    private readChanges(): Promise<Change[]> {
+    private readChanges(after: number): Promise<Change[]> {
         return rowsOf<Change>(
             this.db,
             sql`select s.slot, s.version, (
@@ -90,7 +84,7 @@ export class LiveDirectory {
                     from profiles p join users u on u.id = p.user_id
                     where p.user_id = s.user_id and ${isVisibleTo(null, sql`p.user_id`)}
                 ) as card
-                from search_slots s where s.version > ${this.version}
+                from search_slots s where s.version > ${after}
                 order by s.version limit ${BATCH_SIZE}`,
         )
     }

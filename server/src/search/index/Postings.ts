@@ -84,6 +84,15 @@ export class Postings {
         return union ?? this.borrow()
     }
 
+    /** The set must not be changed. */
+    without(people: Bits, slots: readonly number[]): Bits {
+        const present = slots.filter((slot) => people.has(slot))
+        if (present.length === 0) return people
+        const rest = this.borrow(people)
+        for (const slot of present) rest.remove(slot)
+        return rest
+    }
+
     /** An empty set or a copy, valid until the enclosing `briefly` ends. */
     borrow(original?: Bits): Bits {
         const bits = (this.spares[this.lent++] ??= this.allocate())

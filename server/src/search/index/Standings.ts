@@ -11,7 +11,6 @@ export interface Contest {
     sets: [Bits, Bits]
     /** These stand above all others. */
     favoured: Bits | undefined
-    after: Ranked | undefined
     size: number
 }
 
@@ -39,7 +38,7 @@ export class Standings {
         this.ceilings[block] = Math.max(this.ceilings[block]!, standing)
     }
 
-    best({ sets, favoured, after, size }: Contest): Ranked[] {
+    best({ sets, favoured, size }: Contest): Ranked[] {
         const { standings, ceilings } = this
         const one = sets[0].words
         const other = sets[1].words
@@ -56,8 +55,6 @@ export class Standings {
                 const slot = block * 32 + 31 - Math.clz32(bit)
                 const standing = standings[slot]! + (favour & bit ? FAVOUR : 0)
                 if (standing <= toBeat) continue
-                if (after && standing > after.standing) continue
-                if (standing === after?.standing && slot <= after.slot) continue
                 let place = Math.min(leaders.length, size - 1)
                 while (place > 0 && leaders[place - 1]!.standing < standing) {
                     leaders[place] = leaders[place - 1]!

@@ -49,8 +49,10 @@ function settle(
 /** Walks the readings from the first word to the last with everyone at once. */
 export function findMatches(view: View, meaning: Meaning): Matches {
     const { postings } = view.directory
-    const visible = postings.borrow(postings.anyOf([EVERYONE]))
-    for (const slot of view.hiddenSlots) visible.remove(slot)
+    const visible = postings.without(
+        postings.anyOf([EVERYONE]),
+        view.hiddenSlots,
+    )
 
     // reached[n] holds who matches the first n words, by cost.
     const reached = [

@@ -68,10 +68,12 @@ export function createSampleDirectory() {
         })
     }
     return (q: string, limit = 1) =>
-        directory.postings.briefly(() =>
-            search(
-                { directory, hiddenSlots: [] },
-                { ...searchQuery.parse({ q }), limit },
-            ),
+        directory.postings.briefly(
+            () =>
+                search(
+                    { directory, hiddenSlots: [] },
+                    { ...searchQuery.parse({ q }), limit },
+                    [],
+                ).results,
         )
 }
