@@ -269,6 +269,13 @@ CREATE TABLE "search_slots" (
 	CONSTRAINT "search_slots_version_unique" UNIQUE("version")
 );
 --> statement-breakpoint
+CREATE TABLE "search_trails" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"earlier_id" uuid,
+	"slots" integer[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "profile_views" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "profile_views_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"professional_id" uuid NOT NULL,
@@ -413,6 +420,7 @@ CREATE INDEX "profiles_listed_city_index" ON "profiles" USING btree ("city","pro
 CREATE INDEX "profiles_listed_slug_index" ON "profiles" USING btree ("slug") WHERE "profiles"."public_web_listed" and "profiles"."verified_state" = 'verified';--> statement-breakpoint
 CREATE INDEX "reviews_professional_id_created_at_id_index" ON "reviews" USING btree ("professional_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "reviews_client_id_index" ON "reviews" USING btree ("client_id");--> statement-breakpoint
+CREATE INDEX "search_trails_created_at_index" ON "search_trails" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "profile_views_professional_id_day_viewer_id_index" ON "profile_views" USING btree ("professional_id","day","viewer_id");--> statement-breakpoint
 CREATE INDEX "profile_views_viewer_id_index" ON "profile_views" USING btree ("viewer_id");--> statement-breakpoint
 CREATE INDEX "profile_views_day_index" ON "profile_views" USING btree ("day");--> statement-breakpoint
