@@ -2,6 +2,7 @@ import { and, eq, isNull, lte, or, sql } from "drizzle-orm"
 import { blocks, users } from "../accounts/tables"
 import { MINUTE_MS, shifted } from "../platform/clock"
 import type { Context } from "../platform/context"
+import { runAll } from "../platform/runAll"
 
 /** Lets requests that were under way at the deletion finish, so that nothing is written afterwards. */
 export const ERASURE_DELAY_MS = MINUTE_MS
@@ -43,10 +44,5 @@ export async function sweepDeletedAccounts(context: Context): Promise<void> {
                 lte(users.closedAt, dueBy),
             ),
         )
-    // One account that fails must not hold up the others.
-    const failures: unknown[] = []
-    for (const { id } of due) {
-        await eraseAccount(context, id).catch((error) => failures.push(error))
-    }
-    if (failures.length > 0) throw failures[0]
+    await runAll(due, ({ id }) => eraseAccount(context, id))
 }

@@ -1,23 +1,20 @@
 import { Cron } from "croner"
 import type { Context } from "./context"
 import type { Sweep } from "./feature"
+import { runAll } from "./runAll"
 
-export async function runSweeps(
+export function runSweeps(
     context: Context,
     sweeps: Record<string, Sweep>,
 ): Promise<void> {
-    const failures: unknown[] = []
-    for (const [name, sweep] of Object.entries(sweeps)) {
-        try {
-            await context.database.exclusively(`sweep:${name}`, () =>
-                sweep(context),
-            )
-        } catch (err) {
-            context.log.error({ err, sweep: name }, "sweep failed")
-            failures.push(err)
-        }
-    }
-    if (failures.length > 0) throw failures[0]
+    return runAll(Object.entries(sweeps), ([name, sweep]) =>
+        context.database
+            .exclusively(`sweep:${name}`, () => sweep(context))
+            .catch((err: unknown) => {
+                context.log.error({ err, sweep: name }, "sweep failed")
+                throw err
+            }),
+    )
 }
 
 /** Returns a function that stops the schedule and waits for a run under way. */
