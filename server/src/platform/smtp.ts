@@ -2,7 +2,7 @@ import { createTransport } from "nodemailer"
 import { Outage } from "./errors"
 import type { Mailer } from "./messengers"
 
-const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/
+const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/i
 // Under the app's 15 seconds, so that it hears the 503.
 const TIMEOUT_MS = 8000
 
@@ -11,10 +11,13 @@ function fail(cause: unknown): never {
 }
 
 export function createSmtpMailer(url: string, from: string): Mailer {
+    const isLocal = LOOPBACK.test(new URL(url).hostname)
     const transport = createTransport({
         url,
         // Reset links must not cross a network in the clear.
-        requireTLS: !LOOPBACK.test(new URL(url).hostname),
+        requireTLS: !isLocal,
+        // A relay on this machine offers STARTTLS, but no certificate names loopback.
+        tls: { rejectUnauthorized: !isLocal },
         connectionTimeout: TIMEOUT_MS,
         greetingTimeout: TIMEOUT_MS,
         socketTimeout: TIMEOUT_MS,

@@ -1,6 +1,6 @@
 import { once } from "node:events"
 import { text } from "node:stream/consumers"
-import { SMTPServer } from "smtp-server"
+import { SMTPServer, type SMTPServerOptions } from "smtp-server"
 
 function decodeQuotedPrintable(raw: string) {
     const bytes = raw
@@ -12,7 +12,7 @@ function decodeQuotedPrintable(raw: string) {
 }
 
 /** A real SMTP server on loopback that keeps what it receives. */
-export async function startMailbox() {
+export async function startMailbox(options: SMTPServerOptions = {}) {
     const mails: { to: string; text: string }[] = []
     const state = { isDown: false }
     const server = new SMTPServer({
@@ -27,7 +27,10 @@ export async function startMailbox() {
                 mails.push({ to: address, text: body })
             done()
         },
+        ...options,
     })
+    // A client that refuses the certificate hangs up.
+    server.on("error", () => undefined)
     const listener = server.listen(0, "127.0.0.1")
     await once(listener, "listening")
     const mailsTo = (to: string) => mails.filter((mail) => mail.to === to)
