@@ -6,6 +6,7 @@ import { DAY_MS, shifted } from "../platform/clock"
 import type { Context } from "../platform/context"
 import { only } from "../platform/database/queries"
 import { storageKeys, toUpload } from "./addresses"
+import { releaseUploads } from "./attachments"
 import { encryptIdDocument } from "./idDocuments"
 import { media, type MediaRow } from "./tables"
 
@@ -51,14 +52,23 @@ export async function storeFile(
             createdAt: now,
         })
         .returning()
+    const upload = toUpload(only(rows))
     const keys = storageKeys(id)
-    const body = Buffer.isBuffer(content) ? content : content()
-    await context.storage.put(
-        keys.full,
-        purpose === "id_document"
-            ? encryptIdDocument(context, id, body as Buffer)
-            : body,
-    )
-    if (thumbnail) await context.storage.put(keys.thumbnail, thumbnail)
-    return toUpload(only(rows))
+    const body = Buffer.isBuffer(content)
+        ? content
+        : { stream: content(), bytes: facts.bytes }
+    try {
+        await context.storage.put(
+            keys.full,
+            purpose === "id_document"
+                ? encryptIdDocument(context, id, body as Buffer)
+                : body,
+        )
+        if (thumbnail) await context.storage.put(keys.thumbnail, thumbnail)
+    } catch (error) {
+        // Or retries during an outage would use up the owner's room for a day.
+        await releaseUploads(context.db, [upload.url])
+        throw error
+    }
+    return upload
 }

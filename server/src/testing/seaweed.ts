@@ -6,9 +6,9 @@ import { setTimeout as sleep } from "node:timers/promises"
 import {
     CreateBucketCommand,
     DeleteObjectCommand,
+    PutObjectCommand,
     S3Client,
 } from "@aws-sdk/client-s3"
-import { Upload } from "@aws-sdk/lib-storage"
 import { temporaryFolder } from "./databases"
 import { freePort } from "./ports"
 
@@ -32,9 +32,10 @@ async function waitUntilWritable(endpoint: string) {
             await client
                 .send(new CreateBucketCommand({ Bucket }))
                 .catch(() => {})
-            // A new store can take many seconds over its first upload in parts.
-            const Body = Buffer.alloc(11 * 2 ** 20)
-            await new Upload({ client, params: { ...probe, Body } }).done()
+            // Once it has a volume, its master holds writes until 15 seconds after
+            // its start. So a new store takes the first at once and stalls the second.
+            for (const Body of ["first", "second"])
+                await client.send(new PutObjectCommand({ ...probe, Body }))
             await client.send(new DeleteObjectCommand(probe))
             return client.destroy()
         } catch (error) {

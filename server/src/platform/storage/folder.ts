@@ -1,28 +1,23 @@
-import { randomUUID } from "node:crypto"
-import { mkdir, open, readdir, rename, rm, writeFile } from "node:fs/promises"
+import { mkdir, open, readdir, rm, writeFile } from "node:fs/promises"
 import { dirname, join, relative, sep } from "node:path"
+import { putInPlace, syncFolder } from "../durable"
 import type { Storage } from "./types"
 
 const PARTIAL = ".partial"
-
-/** A new name outlives a power cut only once its folder is synced. */
-async function syncFolder(folder: string): Promise<void> {
-    if (process.platform === "win32") return
-    const handle = await open(folder)
-    await handle.sync().finally(() => handle.close())
-}
 
 export async function openFolderStorage(folder: string): Promise<Storage> {
     await mkdir(folder, { recursive: true, mode: 0o700 })
     return {
         async put(key, content) {
             const file = join(folder, key)
-            const partial = `${file}.${randomUUID()}${PARTIAL}`
-            await mkdir(dirname(file), { recursive: true })
+            const partial = file + PARTIAL
+            const data = Buffer.isBuffer(content) ? content : content.stream
+            if (await mkdir(dirname(file), { recursive: true })) {
+                await syncFolder(folder)
+            }
             try {
-                await writeFile(partial, content, { flush: true })
-                await rename(partial, file)
-                await syncFolder(dirname(file))
+                await writeFile(partial, data, { flush: true })
+                await putInPlace(partial, file)
             } finally {
                 await rm(partial, { force: true })
             }
@@ -36,7 +31,12 @@ export async function openFolderStorage(folder: string): Promise<Storage> {
                 throw error
             }
         },
-        remove: (key) => rm(join(folder, key), { force: true }),
+        async remove(key) {
+            // A crash in the middle of `put` leaves the partial file.
+            for (const name of [key, key + PARTIAL]) {
+                await rm(join(folder, name), { force: true })
+            }
+        },
         async *keys() {
             const options = { recursive: true, withFileTypes: true } as const
             for (const entry of await readdir(folder, options)) {

@@ -1,8 +1,8 @@
 import { randomBytes } from "node:crypto"
 import { Readable } from "node:stream"
 import { buffer } from "node:stream/consumers"
-import sharp from "sharp"
 import { afterAll, beforeAll, describe, expect, test } from "vitest"
+import { makeImage, upload } from "../../testing/media"
 import { createClient } from "../../testing/people"
 import { ok } from "../../testing/requests"
 import { HAS_SEAWEED, startSeaweed } from "../../testing/seaweed"
@@ -25,10 +25,13 @@ describe.skipIf(!HAS_SEAWEED)("an S3 store", () => {
         await server.stop()
     })
 
-    test("keeps, lists, cuts and removes files, also in several parts", async () => {
+    test("keeps, lists, cuts and removes files", async () => {
         const { storage } = server.context
         const bytes = randomBytes(11 * 2 ** 20)
-        await storage.put("ab/large", Readable.from([bytes]))
+        await storage.put("ab/large", {
+            stream: Readable.from([bytes]),
+            bytes: bytes.length,
+        })
         await storage.put("ab/small", Buffer.from("0123456789"))
         const keys = () => Readable.from(storage.keys()).toArray()
 
@@ -56,7 +59,10 @@ describe.skipIf(!HAS_SEAWEED)("an S3 store", () => {
             throw new Error("cut off")
         }
         await expect(
-            storage.put("ab/half", Readable.from(broken())),
+            storage.put("ab/half", {
+                stream: Readable.from(broken()),
+                bytes: 8,
+            }),
         ).rejects.toThrow("cut off")
         expect(await storage.read("ab/half")).toBeNull()
     })
@@ -76,27 +82,13 @@ describe.skipIf(!HAS_SEAWEED)("an S3 store", () => {
 
     test("its outage is a 503, and ends without a restart", async () => {
         const person = await createClient(server)
-        const picture = await sharp({
-            create: {
-                width: 400,
-                height: 400,
-                channels: 3,
-                background: "teal",
-            },
-        })
-            .jpeg()
-            .toBuffer()
-        function upload() {
-            const form = new FormData()
-            form.set("purpose", "avatar")
-            form.set("file", new Blob([picture]), "foto.jpg")
-            return person.post("/media", form)
-        }
-        const { url } = await ok(upload())
+        const picture = await makeImage()
+        const send = () => upload(person, "avatar", picture)
+        const { url } = await ok(send())
         expect((await person.get(url)).status).toBe(200)
 
         await store.halt()
-        expect(await upload()).toMatchObject({
+        expect(await send()).toMatchObject({
             status: 503,
             body: { code: "unavailable" },
         })
@@ -107,6 +99,6 @@ describe.skipIf(!HAS_SEAWEED)("an S3 store", () => {
         expect((await person.get("/me")).status).toBe(200)
 
         await store.resume()
-        expect((await person.get((await ok(upload())).url)).status).toBe(200)
+        expect((await person.get((await ok(send())).url)).status).toBe(200)
     })
 })

@@ -6,10 +6,15 @@ export interface ByteRange {
     end: number
 }
 
+export interface StreamedFile {
+    stream: Readable
+    bytes: number
+}
+
 /** Keys are made by the server, never taken from a request. */
 export interface Storage {
     /** Resolves once the whole file is durable. */
-    put(key: string, content: Readable | Buffer): Promise<void>
+    put(key: string, content: StreamedFile | Buffer): Promise<void>
     /** Null when there is no such file. */
     read(key: string, range?: ByteRange): Promise<Readable | null>
     /** Does nothing when there is no such file. */
