@@ -78,6 +78,7 @@ test("every feature's rows, files, sequences and rules come back the same", asyn
         await context.storage.put("ab/vacio", Buffer.alloc(0))
         return describeData(context)
     })
+    await writeFile(join(source.DATA_DIR, "files", ".DS_Store"), "")
     const file = join(folder, "demo.backup")
 
     expect(await runCommand(["backup", file], source)).toMatchObject({
@@ -91,6 +92,12 @@ test("every feature's rows, files, sequences and rules come back the same", asyn
 
     expect(statSync(file).mode & 0o077).toBe(0)
     expect(await within("demo", target, describeData)).toEqual(before)
+
+    await rm(join(target.DATA_DIR, "files"), { recursive: true })
+    expect(await runCommand(["backup", `${file}.2`], target)).toMatchObject({
+        code: 1,
+        stderr: expect.stringMatching(/^This database's files are not in/),
+    })
 }, 300_000)
 
 test("restore needs a whole archive, its secret and an empty database", async () => {
@@ -131,6 +138,17 @@ test("restore needs a whole archive, its secret and an empty database", async ()
         ),
     ).toBe(1)
 }, 120_000)
+
+test("a backup migrates nothing", async () => {
+    const source = await newTarget()
+    await within("real", source, ({ db }) =>
+        db.execute(sql`delete from drizzle.__drizzle_migrations
+            where id = (select max(id) from drizzle.__drizzle_migrations)`),
+    )
+    const file = join(folder, "older.backup")
+    const { stderr } = await runCommand(["backup", file], source)
+    expect(stderr).toMatch(/^Another release has migrated/)
+})
 
 test("a mistyped folder gives no empty backup", async () => {
     const file = join(folder, "empty.backup")

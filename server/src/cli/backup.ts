@@ -1,4 +1,7 @@
 import { existsSync } from "node:fs"
+import { eq } from "drizzle-orm"
+import { storageKeys } from "../media/addresses"
+import { media } from "../media/tables"
 import type { Progress, Totals } from "../platform/backup/format"
 import { checkBackup, restoreBackup } from "../platform/backup/restore"
 import { writeBackup } from "../platform/backup/write"
@@ -12,7 +15,34 @@ import type { Settings } from "../platform/settings"
 import { openStorage } from "../platform/storage/open"
 import { realSettings, type ServeFlags } from "./serve"
 
+type Data = Pick<Context, "db" | "storage">
+
 const LINE_EVERY_MS = 2000
+const FILES_SAMPLED = 20
+
+function nameOfStore({ S3_BUCKET, DATA_DIR }: Settings): string {
+    return S3_BUCKET ? `the bucket ${S3_BUCKET}` : `the folder ${DATA_DIR}`
+}
+
+/** Without the server's S3_ settings, a backup would succeed and hold no file. */
+async function requireOwnStore(
+    { db, storage }: Data,
+    settings: Settings,
+): Promise<void> {
+    const sample = await db
+        .select({ id: media.id })
+        .from(media)
+        .where(eq(media.state, "attached"))
+        .limit(FILES_SAMPLED)
+    for (const { id } of sample) {
+        const content = await storage.read(storageKeys(id).full)
+        if (content) return void content.destroy()
+    }
+    if (sample.length === 0) return
+    throw new OperatorError(
+        `This database's files are not in ${nameOfStore(settings)}. Check --data and the S3_ settings.`,
+    )
+}
 
 function inWords({ rows, files }: Totals): string {
     return `${rows.toLocaleString("en")} rows and ${files.toLocaleString("en")} files`
@@ -31,9 +61,14 @@ function printProgress(): Progress {
 /** The database is not claimed, so these commands serve demo and real data alike. */
 async function withData(
     settings: Settings,
-    work: (data: Pick<Context, "db" | "storage">) => Promise<Totals>,
+    options: { mayMigrate: boolean },
+    work: (data: Data) => Promise<Totals>,
 ): Promise<Totals> {
-    const { db, close } = await openDatabase(settings, createLog(settings))
+    const { db, close } = await openDatabase(
+        settings,
+        createLog(settings),
+        options,
+    )
     try {
         return await work({ db, storage: await openStorage(settings) })
     } finally {
@@ -54,8 +89,18 @@ export async function backupCommand(
             `There is no database in ${settings.DATA_DIR}. Check --data and DATABASE_URL.`,
         )
     }
-    const totals = await withData(settings, (data) =>
-        writeBackup({ ...data, clock: systemClock }, file, printProgress()),
+    // A backup made just after installing a release must still lead back to the old one.
+    const totals = await withData(
+        settings,
+        { mayMigrate: false },
+        async (data) => {
+            await requireOwnStore(data, settings)
+            return writeBackup(
+                { ...data, clock: systemClock },
+                file,
+                printProgress(),
+            )
+        },
     )
     console.log(`Saved ${inWords(totals)} to ${file}.`)
     console.log("A real installation's secret is not inside. Keep it safe too.")
@@ -67,8 +112,10 @@ export async function restoreCommand(
 ): Promise<void> {
     const settings = realSettings(flags)
     const manifest = await checkBackup(file, settings, printProgress())
-    const totals = await withData(settings, (data) =>
+    const totals = await withData(settings, { mayMigrate: true }, (data) =>
         restoreBackup(data, file, manifest, printProgress()),
     )
-    console.log(`Restored ${inWords(totals)} from ${manifest.createdAt}.`)
+    console.log(
+        `Restored ${inWords(totals)} from ${manifest.createdAt}. The files are in ${nameOfStore(settings)}.`,
+    )
 }

@@ -1,4 +1,4 @@
-import { rootCauseOf } from "../platform/database/failures"
+import { nameOfOutage, rootCauseOf } from "../platform/database/failures"
 
 const SYSTEM_PROBLEMS: Record<string, string> = {
     EACCES: "Permission denied",
@@ -11,10 +11,16 @@ const SYSTEM_PROBLEMS: Record<string, string> = {
     EEXIST: "A file is in the way",
 }
 
-/** One line for a failure of the disk that the operator can mend; nothing for a bug. */
+/** One line for a failure of the disk or a service, which the operator can mend; nothing for a bug. */
 export function explain(error: unknown): string | undefined {
     if (!(error instanceof Error)) return undefined
-    const { code = "", path }: NodeJS.ErrnoException = rootCauseOf(error)
+    const {
+        code = "",
+        path,
+        message,
+    }: NodeJS.ErrnoException = rootCauseOf(error)
     const problem = SYSTEM_PROBLEMS[code]
-    return problem && (path ? `${problem}: ${path}` : `${problem}.`)
+    if (problem) return path ? `${problem}: ${path}` : `${problem}.`
+    const outage = nameOfOutage(error)
+    return outage && `${outage}: ${message || code}.`
 }

@@ -1,18 +1,19 @@
 import { type Logger, pino } from "pino"
-import { rootCauseOf } from "./database/failures"
-import { Outage } from "./errors"
+import { nameOfOutage, rootCauseOf } from "./database/failures"
 import type { Settings } from "./settings"
 
 /** Messages can quote a query's values, so only the kind and the place are kept. */
 function describeError(error: unknown): object {
     if (!(error instanceof Error)) return { type: typeof error }
     const { name, code, constraint } = rootCauseOf(error)
-    const outage = error instanceof Outage ? error.message : undefined
+    const outage = nameOfOutage(error)
+    // Every request fails alike then, and their stacks would flood the log.
+    if (outage) return { type: name, code, outage }
     const frames = error.stack
         ?.slice(error.stack.indexOf(error.message) + error.message.length)
         .split("\n")
         .filter((line) => line.startsWith("    at "))
-    return { type: name, code, constraint, outage, stack: frames?.join("\n") }
+    return { type: name, code, constraint, stack: frames?.join("\n") }
 }
 
 export function createLog(settings: Settings): Logger {

@@ -1,6 +1,8 @@
 import { createHash, hkdfSync, randomBytes } from "node:crypto"
-import { existsSync, readFileSync, renameSync, writeFileSync } from "node:fs"
+import { existsSync, readFileSync } from "node:fs"
+import { writeFile } from "node:fs/promises"
 import { join } from "node:path"
+import { putInPlace } from "./durable"
 import { OperatorError } from "./errors"
 import type { Settings } from "./settings"
 
@@ -40,13 +42,13 @@ function readSecret(settings: Settings): string | undefined {
     )
 }
 
-export function readOrCreateSecret(settings: Settings): string {
+export async function readOrCreateSecret(settings: Settings): Promise<string> {
     const given = readSecret(settings)
     if (given) return given
     const secret = newSecret()
     const draft = `${fileOf(settings)}.new`
-    writeFileSync(draft, secret, { mode: 0o600, flush: true })
-    renameSync(draft, fileOf(settings))
+    await writeFile(draft, secret, { mode: 0o600, flush: true })
+    await putInPlace(draft, fileOf(settings))
     return secret
 }
 

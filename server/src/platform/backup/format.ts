@@ -5,6 +5,9 @@ import * as z from "zod"
 export const MANIFEST = "manifest.json"
 export const TOTALS = "totals.json"
 
+/** No part starts with a dot, so a key cannot lead out of the store. */
+export const SAFE_KEY = /^\w[\w.-]*(\/\w[\w.-]*)*$/
+
 export const manifestSchema = z.object({
     format: z.literal("avalado-backup-1"),
     createdAt: z.string(),

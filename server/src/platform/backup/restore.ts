@@ -15,6 +15,7 @@ import {
     type Manifest,
     manifestSchema,
     type Progress,
+    SAFE_KEY,
     TOTALS,
     type Totals,
 } from "./format"
@@ -24,9 +25,6 @@ interface Entry {
     name: string
     content: Buffer
 }
-
-/** No part starts with a dot, so a key cannot lead out of the store. */
-const SAFE_KEY = /^\w[\w.-]*(\/\w[\w.-]*)*$/
 
 function damaged(file: string): OperatorError {
     return new OperatorError(`${file} is not a whole Avalado backup.`)

@@ -1,5 +1,5 @@
 import { createWriteStream, existsSync } from "node:fs"
-import { rename, rm } from "node:fs/promises"
+import { rm } from "node:fs/promises"
 import { buffer } from "node:stream/consumers"
 import { pipeline } from "node:stream/promises"
 import { createGzip } from "node:zlib"
@@ -7,12 +7,14 @@ import { pack } from "tar-stream"
 import type { Context } from "../context"
 import { schemaOfRelease } from "../database/open"
 import type { Db } from "../database/types"
+import { putInPlace } from "../durable"
 import { OperatorError } from "../errors"
 import { installation } from "../tables"
 import {
     type Manifest,
     MANIFEST,
     type Progress,
+    SAFE_KEY,
     TOTALS,
     type Totals,
 } from "./format"
@@ -62,6 +64,8 @@ async function addEverything(
         accessMode: "read only",
     })
     for await (const key of storage.keys()) {
+        // Not ours, like a .DS_Store. With it, `restore` would refuse the archive.
+        if (!SAFE_KEY.test(key)) continue
         const content = await storage.read(key)
         // Its owner has just deleted it.
         if (!content) continue
@@ -100,7 +104,7 @@ export async function writeBackup(
             ),
             written,
         ])
-        await rename(draft, file)
+        await putInPlace(draft, file)
         return totals
     } finally {
         await written.catch(() => undefined)

@@ -46,14 +46,17 @@ export function embeddedFolder(dataFolder: string): string {
     return join(dataFolder, "database")
 }
 
-export async function openEmbedded(dataFolder: string): Promise<Database> {
+export async function openEmbedded(
+    dataFolder: string,
+    mayMigrate = true,
+): Promise<Database> {
     const folder = embeddedFolder(dataFolder)
     const unlock = lockFolder(dataFolder)
     if (!existsSync(folder)) await create(folder)
     const client = await start(folder)
     syncToDisk(client)
     const db = drizzle(client, { casing: "snake_case" })
-    await migrate(db, { migrationsFolder: MIGRATIONS_FOLDER })
+    if (mayMigrate) await migrate(db, { migrationsFolder: MIGRATIONS_FOLDER })
     return {
         db,
         async listen(channel, listener) {

@@ -14,9 +14,10 @@ export function violates(error: unknown, constraint: string): boolean {
 }
 
 // Network failures, and the SQLSTATE classes for lost connections, deadlocks,
-// exhausted resources and shutdowns.
+// exhausted resources and shutdowns. Then a lock held too long, and a former
+// primary that is now read-only.
 const OUTAGE_CODE =
-    /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|ENOSPC|08|40|53|57)/
+    /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOST|ENET|ENOSPC|08|40|53|57|55P03|25006)/
 const OUTAGE_MESSAGE =
     /^(Connection terminated|timeout exceeded|timeout expired|Client has encountered a connection error|Client was closed)/
 
@@ -25,4 +26,10 @@ export function isOutage(error: Error): boolean {
     if (error instanceof Outage) return true
     const { code, message } = rootCauseOf(error)
     return OUTAGE_CODE.test(String(code)) || OUTAGE_MESSAGE.test(message)
+}
+
+/** What is down, in words that quote no value. */
+export function nameOfOutage(error: Error): string | undefined {
+    if (error instanceof Outage) return error.message
+    return isOutage(error) ? "The database, network or disk failed" : undefined
 }

@@ -26,30 +26,42 @@ export function schemaOfRelease(): string[] {
     )
 }
 
-async function hasSchemaOfRelease(db: Db): Promise<boolean> {
+async function readSchema(db: Db): Promise<string[]> {
+    const tables = await rowsOf(
+        db,
+        sql`select from pg_tables where schemaname = 'drizzle'`,
+    )
+    if (tables.length === 0) return []
     const applied = await rowsOf<{ hash: string }>(
         db,
         sql`select hash from drizzle.__drizzle_migrations order by id`,
     )
-    return applied.map(({ hash }) => hash).join() === schemaOfRelease().join()
+    return applied.map(({ hash }) => hash)
 }
 
-/** Migrates it, and refuses one that a later release has migrated further. */
+function explainSchema(applied: string[], settings: Settings): string {
+    if (applied.length === 0) {
+        return "This database holds no Avalado data. Check --data and DATABASE_URL."
+    }
+    return settings.mode === "demo"
+        ? `This demo's data comes from another release. Remove ${settings.DATABASE_URL ? "its database" : settings.DATA_DIR} to start afresh.`
+        : "Another release has migrated this database. Run that release, or restore a backup made with this one."
+}
+
+/** Migrates it, and refuses one whose tables are then not this release's. */
 export async function openDatabase(
     settings: Settings,
     log: Logger,
+    { mayMigrate = true }: { mayMigrate?: boolean } = {},
 ): Promise<Database> {
     mkdirSync(settings.DATA_DIR, { recursive: true, mode: 0o700 })
     const database = await (settings.DATABASE_URL
-        ? openPostgres(settings.DATABASE_URL, log)
-        : openEmbedded(settings.DATA_DIR))
-    if (await hasSchemaOfRelease(database.db)) return database
+        ? openPostgres(settings.DATABASE_URL, log, mayMigrate)
+        : openEmbedded(settings.DATA_DIR, mayMigrate))
+    const applied = await readSchema(database.db)
+    if (applied.join() === schemaOfRelease().join()) return database
     await database.close()
-    throw new OperatorError(
-        settings.mode === "demo"
-            ? `This demo's data comes from another release. Remove ${settings.DATABASE_URL ? "its database" : settings.DATA_DIR} to start afresh.`
-            : "Another release has migrated this database. Run that release, or restore a backup made with this one.",
-    )
+    throw new OperatorError(explainSchema(applied, settings))
 }
 
 /** Marks a new database, and refuses one of the other mode or another secret. */
@@ -60,7 +72,7 @@ export function claimDatabase(db: Db, settings: Settings): Promise<KeyFor> {
         const [marked] = await tx.select().from(installation)
         if (!marked) {
             const demoSecret = mode === "demo" ? newSecret() : null
-            const secret = demoSecret ?? readOrCreateSecret(settings)
+            const secret = demoSecret ?? (await readOrCreateSecret(settings))
             await tx
                 .insert(installation)
                 .values({ mode, secretPrint: printOf(secret), demoSecret })

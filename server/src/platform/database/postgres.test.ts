@@ -1,9 +1,11 @@
 import { sql } from "drizzle-orm"
-import { afterAll, beforeAll, describe, expect, test } from "vitest"
+import { afterAll, beforeAll, describe, expect, test, vi } from "vitest"
 import { createTestData, TEST_DATABASE_URL } from "../../testing/databases"
+import { startRelay } from "../../testing/relay"
 import { type Context, openContext } from "../context"
 import { readSettings } from "../settings"
-import { rowsOf } from "./queries"
+import { isOutage } from "./failures"
+import { lockName, rowsOf } from "./queries"
 
 describe.skipIf(!TEST_DATABASE_URL)("instances on one PostgreSQL", () => {
     let data: Awaited<ReturnType<typeof createTestData>>
@@ -45,6 +47,53 @@ describe.skipIf(!TEST_DATABASE_URL)("instances on one PostgreSQL", () => {
         await second.exclusively("job", async () => void ran.push("after"))
         expect(ran).toEqual(["after"])
     })
+
+    test.concurrent(
+        "a silent network fails what is under way, and listening resumes",
+        async ({ onTestFinished }) => {
+            const relay = await startRelay(data.environment.DATABASE_URL)
+            const { db, bus, database } = await openContext(
+                readSettings("real", {
+                    ...data.environment,
+                    DATABASE_URL: relay.url,
+                    LOG_LEVEL: "silent",
+                }),
+            )
+            onTestFinished(() => database.close().finally(relay.stop))
+            const onGap = vi.fn()
+            bus.onGap(onGap)
+
+            relay.cut()
+            const failures = await Promise.all([
+                db.execute(sql`select 1`).catch(isOutage),
+                db.transaction(async () => "done").catch(isOutage),
+            ])
+            expect(failures).toEqual([true, true])
+
+            relay.mend()
+            await vi.waitUntil(() => onGap.mock.calls.length > 0, 20_000)
+            expect(await rowsOf(db, sql`select 1 as n`)).toEqual([{ n: 1 }])
+        },
+    )
+
+    test.concurrent("a slow query is not silence", async () => {
+        const slow = sql`select 1 as n from pg_sleep(7)`
+        expect(await rowsOf(instances[2].db, slow)).toEqual([{ n: 1 }])
+    })
+
+    test.concurrent(
+        "a lock that another instance never frees is an outage",
+        async () => {
+            const [first, second] = instances.map(({ db }) => db)
+            const failure = await first.transaction(async (holder) => {
+                await lockName(holder, "held")
+                return second
+                    .transaction((tx) => lockName(tx, "held"))
+                    .catch(isOutage)
+            })
+            expect(failure).toBe(true)
+        },
+    )
 
     test("an older release refuses a database that a newer one migrated", async () => {
         await instances[0].db.execute(
