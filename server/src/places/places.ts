@@ -1,7 +1,7 @@
 import { foldText } from "@avalado/contract/core/text"
 import type { PlaceSummary } from "@avalado/contract/places/schemas"
 import { STATE_NAMES } from "./states"
-import table from "./table.generated.json"
+import table from "./table.generated.json" with { type: "json" }
 
 /** A municipality, a metro area or a state. */
 export interface Place extends PlaceSummary {
