@@ -9,6 +9,7 @@ import {
     type ProfileDraft,
     toDraft,
     toProfileInput,
+    withoutBlankTraining,
 } from "../../components/features/profiles/profileDraft"
 import { goBack, replaceWith } from "../../navigation/navigate"
 import { callApi } from "../../services/api/client"
@@ -66,9 +67,10 @@ export function useProfileForm(profile: Profile | undefined): ProfileEditing {
     })
 
     async function save(): Promise<void> {
-        const { isValid } = check(profileInput, toProfileInput(form.values))
-        const change =
-            isValid && profile && findCostlyChange(profile, form.values)
+        const draft = withoutBlankTraining(form.values)
+        form.field("training").onChange(draft.training)
+        const { isValid } = check(profileInput, toProfileInput(draft))
+        const change = isValid && profile && findCostlyChange(profile, draft)
         const isAgreed =
             !change ||
             (await askToConfirm({

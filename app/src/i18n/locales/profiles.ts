@@ -36,7 +36,7 @@ export const profiles = defineTexts({
             name: "Nombre",
             nameHint: "Debe coincidir con tu identificación oficial.",
             profession: "Profesión",
-            chooseProfession: "Elige tu profesión",
+
             specialties: "Especialidades",
             specialtiesHint: "Elige o escribe hasta {{most}}.",
             specialtiesFull: "Ya tienes {{most}}. Quita una para agregar otra.",
@@ -98,7 +98,7 @@ export const profiles = defineTexts({
             name: "Name",
             nameHint: "It must match your official ID.",
             profession: "Profession",
-            chooseProfession: "Choose your profession",
+
             specialties: "Specialties",
             specialtiesHint: "Choose or type up to {{most}}.",
             specialtiesFull: "You have {{most}}. Remove one to add another.",

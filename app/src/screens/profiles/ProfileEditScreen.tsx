@@ -11,9 +11,10 @@ export function ProfileEditScreen(): ReactElement {
     // It stays Setup although saving makes the account a professional.
     const [isSetup] = useState(!useUser().isProfessional)
     const query = useOwnProfile()
+    const [earlierReadAt] = useState(query.dataUpdatedAt)
     if (isSetup) return <ProfileForm />
     // Starting from a stored copy could undo what was saved on another device.
-    if (query.data && query.isFetchedAfterMount)
+    if (query.data && query.dataUpdatedAt > earlierReadAt)
         return <ProfileForm profile={query.data} />
     return (
         <Screen title={t("edit")}>

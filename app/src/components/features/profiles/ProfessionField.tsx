@@ -4,16 +4,22 @@ import {
     PROFESSIONS,
 } from "@avalado/contract/profiles/professions"
 import type { ReactElement } from "react"
-import { useTranslation } from "react-i18next"
 import { useLanguage } from "../../../hooks/useLanguage"
 import type { FieldProps } from "../../common/FieldFrame"
 import type { Option } from "../../common/Option"
 import { SelectField } from "../../common/SelectField"
-import { matchProfessions } from "./matching"
+import { matchProfessions } from "./matchProfessions"
+
+interface ProfessionFieldProps extends FieldProps<string> {
+    /** Names a first choice that stands for no profession. */
+    noneLabel?: string
+}
 
 /** Its value is a profession's id, or "". */
-export function ProfessionField(props: FieldProps<string>): ReactElement {
-    const { t } = useTranslation("profiles")
+export function ProfessionField({
+    noneLabel,
+    ...props
+}: ProfessionFieldProps): ReactElement {
     const language = useLanguage()
     const toOption = ({ id }: Profession): Option<string> => ({
         value: id,
@@ -22,8 +28,10 @@ export function ProfessionField(props: FieldProps<string>): ReactElement {
     return (
         <SelectField
             {...props}
-            placeholder={t("form.chooseProfession")}
-            options={PROFESSIONS.map(toOption)}
+            options={[
+                ...(noneLabel ? [{ value: "", label: noneLabel }] : []),
+                ...PROFESSIONS.map(toOption),
+            ]}
             search={(text) => matchProfessions(text).map(toOption)}
         />
     )

@@ -9,7 +9,7 @@ import { ChipRow } from "../../common/ChipRow"
 import { IconButton } from "../../common/IconButton"
 import { Stack } from "../../common/Stack"
 import { TextField } from "../../common/TextField"
-import { matchSpecialties } from "./matching"
+import { matchSpecialties } from "./matchSpecialties"
 import { type ProfileDraft, withSpecialties } from "./profileDraft"
 
 const MOST_SUGGESTIONS = 6

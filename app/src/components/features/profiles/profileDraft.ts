@@ -49,6 +49,14 @@ export function withSpecialties(chosen: string[], text: string): string[] {
     ])
 }
 
+/** An entry that was added and never filled in should not hold up the save. */
+export function withoutBlankTraining(draft: ProfileDraft): ProfileDraft {
+    const training = draft.training.filter((entry) =>
+        Object.values<string>({ ...entry }).some((text) => text.trim()),
+    )
+    return { ...draft, training }
+}
+
 export function toProfileInput(draft: ProfileDraft): object {
     return {
         ...draft,

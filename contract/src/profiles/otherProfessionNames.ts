@@ -1,0 +1,50 @@
+import type { ProfessionId } from "./professions"
+
+/**
+ * What else each profession is called, and its field of study, separated by
+ * commas. Feminine and plural forms follow from these. Model-written.
+ */
+// prettier-ignore
+export const OTHER_PROFESSION_NAMES: Record<ProfessionId, string> = {
+    medico: "medicina, médico cirujano, physician, medicine",
+    abogado: "derecho, abogacía, leyes, attorney, law, solicitor",
+    psicologo: "psicología, psychology",
+    arquitecto: "arquitectura, architecture",
+    contador: "contabilidad, contaduría, contador público, contaduría pública, contable, accounting",
+    dentista: "odontólogo, estomatólogo, cirujano dentista, dentistry, odontología",
+    nutriologo: "nutrición, nutricionista, dietista, dietitian, nutrition",
+    fisioterapeuta: "terapia física, terapeuta físico, physiotherapist, fisioterapia, physical therapy",
+    veterinario: "médico veterinario, médico veterinario zootecnista, vet, medicina veterinaria, veterinary medicine, MVZ",
+    enfermero: "nursing, enfermería",
+    optometrista: "optometría, optometry",
+    quiropractico: "quiropraxia, chiropractic",
+    podologo: "podiatra, podología, podiatry",
+    partero: "comadrona, midwives, midwifery, partería",
+    gerontologo: "gerontología, gerontology",
+    fonoaudiologo: "logopeda, terapeuta del habla, fonoaudiología, speech therapy",
+    terapeuta_ocupacional: "terapia ocupacional, occupational therapy",
+    quimico: "químico farmacéutico biólogo, QFB, chemistry",
+    biologo: "biología, biology",
+    pedagogo: "pedagogía, pedagogy",
+    profesor: "maestro, docente, docencia, teaching",
+    trabajador_social: "trabajo social, social work",
+    criminologo: "criminalista, criminalística, criminología, criminology",
+    traductor: "traducción, translation",
+    administrador: "administración, administración de empresas, administrador de empresas, business administration",
+    economista: "economía, economics",
+    actuario: "actuarial science",
+    valuador: "valuación, tasador, appraisal",
+    mercadologo: "mercadotecnia, marketing",
+    comunicologo: "comunicación, ciencias de la comunicación",
+    disenador_grafico: "diseño gráfico, graphic design",
+    disenador_de_interiores: "diseño de interiores, interiorismo, interiorista, interior design",
+    urbanista: "urbanismo, urban planning",
+    topografo: "agrimensor, ingeniero topógrafo, surveying, topografía",
+    agronomo: "ingeniero agrónomo, agronomía, agronomy",
+    ingeniero_civil: "ingeniería civil, civil engineering",
+    ingeniero_electricista: "ingeniería eléctrica, electrical engineering",
+    ingeniero_mecanico: "ingeniería mecánica, mechanical engineering",
+    ingeniero_industrial: "ingeniería industrial, industrial engineering",
+    ingeniero_ambiental: "ingeniería ambiental, environmental engineering",
+    ingeniero_en_sistemas: "ingeniero en computación, ingeniero de software, informática, software engineer, ingeniería en sistemas, systems engineering",
+}
