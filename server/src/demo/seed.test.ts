@@ -2,6 +2,7 @@ import { profileInput } from "@avalado/contract/profiles/schemas"
 import { eq } from "drizzle-orm"
 import { afterEach, beforeEach, expect, test, vi } from "vitest"
 import { users } from "../accounts/tables"
+import { noticeMails, notifications } from "../notifications/tables"
 import { profiles } from "../profiles/tables"
 import { startTestServer, type TestServer } from "../testing/server"
 import { seedDemo } from "./seed"
@@ -43,6 +44,10 @@ test("a seed that fails leaves nothing, and the next start seeds once", async ()
         "professional",
     )
     expect((await signIn("staff@demo.test")).body.user.role).toBe("staff")
+
+    expect(await server.db.$count(noticeMails)).toBe(0)
+    const approvals = eq(notifications.kind, "credential_approved")
+    expect(await server.db.$count(notifications, approvals)).toBe(3)
 }, 120_000)
 
 test("an empty demo holds only the staff account, and stays empty", async () => {
