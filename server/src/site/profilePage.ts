@@ -46,7 +46,7 @@ function section(
     </section>`
 }
 
-function badgeCard({ texts, language }: Visit, badge: Badge): Markup {
+function badgeCard({ context, texts, language }: Visit, badge: Badge): Markup {
     const facts = [
         badge.profession && professionLabel(badge.profession, language),
         badge.specialty && specialtyLabel(badge.specialty, language),
@@ -61,6 +61,7 @@ function badgeCard({ texts, language }: Visit, badge: Badge): Markup {
                 ${texts.reviewedOn}
                 ${DATES[language].format(new Date(badge.reviewedAt))}
             </p>
+            ${badge.licenseNumber && html`<a class="lookup" href="${context.settings.REGISTRY_URL}" rel="noreferrer">${texts.lookUp}</a>`}
         </div>
     </li>`
 }

@@ -71,6 +71,7 @@ b { font-weight: 600; }
 .head .avatar { width: 120px; height: 120px; margin-bottom: 8px; border: 4px solid var(--page); font-size: 40px; }
 .head .tags { justify-content: center; }
 .card { display: flex; gap: 12px; align-items: center; margin-bottom: 8px; padding: 12px 16px; border: 1.5px solid var(--accent); border-radius: 12px; background: var(--card); }
+.lookup { display: inline-block; margin-bottom: -8px; padding: 12px 0; font-size: .875rem; font-weight: 600; }
 .card svg { font-size: 1.9rem; color: var(--accent); }
 `
 
