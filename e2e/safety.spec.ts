@@ -58,6 +58,7 @@ test("Acceptance 8: a blocked professional leaves search and the feed, and canno
 
     await open(client, "settings/blocked")
     await page.getByRole("button", { name: `Unblock: ${name}` }).click()
+    await page.getByRole("button", { name: "Unblock", exact: true }).click()
     await expect(page.getByText("You have not blocked anyone")).toBeVisible()
     expect((await book(client, startAt)).status).toBe(201)
 })
@@ -161,6 +162,7 @@ test("staff follow a report to its case, dismiss one, suspend on another and lif
     await expect(page).toHaveURL(new RegExp(`staff/cases/${accused.id}`))
     await open(staff, "staff/reports")
     await card.getByRole("button", { name: "Dismiss" }).click()
+    await page.getByRole("button", { name: "Dismiss report" }).click()
     await expect(card).toHaveCount(0)
 
     await report()

@@ -1,11 +1,11 @@
-import type { TargetType } from "@avalado/contract/moderation/schemas"
+import type {
+    StaffAction,
+    TargetType,
+} from "@avalado/contract/moderation/schemas"
 import { useTranslation } from "react-i18next"
 import { askToConfirm } from "../../store/overlayStore"
 
-type Ask = (
-    action: "remove" | "suspend",
-    target: TargetType,
-) => Promise<boolean>
+type Ask = (action: StaffAction, target: TargetType) => Promise<boolean>
 
 /** Asks a staff member to confirm, saying what the action will do. */
 export function useStaffQuestion(): Ask {
@@ -15,6 +15,6 @@ export function useStaffQuestion(): Ask {
             title: t(`questions.${action}`),
             message: t(`warnings.${action === "remove" ? target : action}`),
             confirmLabel: t(`confirm.${action}`),
-            isDestructive: true,
+            isDestructive: action !== "dismiss",
         })
 }

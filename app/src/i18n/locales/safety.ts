@@ -37,6 +37,8 @@ export const safety = defineTexts({
         howToBlock:
             "Puedes bloquear a alguien desde su perfil o desde un chat.",
         unblock: "Desbloquear",
+        unblockQuestion: "¿Desbloquear a {{name}}?",
+        unblockWarning: "Podrá ver tu perfil y escribirte de nuevo.",
         unblockDone: "Desbloqueaste a esta persona.",
         since: "Desde el {{date}}",
         queueTitle: "Reportes",
@@ -48,7 +50,7 @@ export const safety = defineTexts({
         },
         reportCount_one: "{{count}} reporte",
         reportCount_other: "{{count}} reportes",
-        quotedNote: "Nota: “{{note}}”",
+        quotedNote: "Nota: «{{note}}»",
         noContent: "No hay contenido que mostrar.",
         reportedImage: "Imagen reportada",
         open: { video: "Ver el video", pdf: "Abrir el PDF" },
@@ -59,10 +61,13 @@ export const safety = defineTexts({
             suspend: "Suspender cuenta",
         },
         questions: {
+            dismiss: "¿Descartar sin tomar medidas?",
             remove: "¿Retirar este contenido?",
             suspend: "¿Suspender esta cuenta?",
         },
         warnings: {
+            dismiss:
+                "Se cierran todos los reportes sobre esto, y el contenido sigue visible.",
             post: "La publicación y su archivo dejarán de mostrarse. No se puede deshacer.",
             profile:
                 "Se borrarán la foto y la presentación del perfil. No se puede deshacer.",
@@ -70,7 +75,11 @@ export const safety = defineTexts({
             suspend:
                 "No podrá iniciar sesión, su perfil dejará de mostrarse y se cancelarán sus próximas citas.",
         },
-        confirm: { remove: "Retirar", suspend: "Suspender" },
+        confirm: {
+            dismiss: "Descartar reporte",
+            remove: "Retirar",
+            suspend: "Suspender",
+        },
         done: {
             dismiss: "Reporte descartado.",
             remove: "Retiraste el contenido.",
@@ -136,6 +145,8 @@ export const safety = defineTexts({
         nobodyBlocked: "You have not blocked anyone",
         howToBlock: "You can block someone from their profile or from a chat.",
         unblock: "Unblock",
+        unblockQuestion: "Unblock {{name}}?",
+        unblockWarning: "They will be able to see you and write to you again.",
         unblockDone: "You unblocked this person.",
         since: "Since {{date}}",
         queueTitle: "Reports",
@@ -158,18 +169,25 @@ export const safety = defineTexts({
             suspend: "Suspend account",
         },
         questions: {
+            dismiss: "Dismiss without action?",
             remove: "Remove this content?",
             suspend: "Suspend this account?",
         },
         warnings: {
+            dismiss:
+                "Every report on this is closed, and the content stays up.",
             post: "The post and its file will no longer be shown. This cannot be undone.",
             profile:
                 "The profile's photo and bio will be erased. This cannot be undone.",
-            review: "The review will be hidden and will leave the rating.",
+            review: "The review will be hidden and will no longer count in the rating.",
             suspend:
-                "They cannot sign in, their profile is hidden and their upcoming appointments are cancelled.",
+                "They will be signed out and hidden, and their upcoming appointments will be cancelled.",
         },
-        confirm: { remove: "Remove", suspend: "Suspend" },
+        confirm: {
+            dismiss: "Dismiss report",
+            remove: "Remove",
+            suspend: "Suspend",
+        },
         done: {
             dismiss: "Report dismissed.",
             remove: "You removed the content.",

@@ -7,7 +7,7 @@ import { Screen } from "../../components/common/Screen"
 import { RestrictedRow } from "../../components/features/safety/RestrictedRow"
 import { useApiMutation } from "../../hooks/useApiMutation"
 import { usePagedQuery } from "../../hooks/usePagedQuery"
-import { showToast } from "../../store/overlayStore"
+import { askToConfirm, showToast } from "../../store/overlayStore"
 
 export function BlockedUsersScreen(): ReactElement {
     const { t } = useTranslation("safety")
@@ -16,7 +16,13 @@ export function BlockedUsersScreen(): ReactElement {
         invalidates: [blockApi.list],
     })
 
-    async function lift(userId: string): Promise<void> {
+    async function lift(userId: string, name: string): Promise<void> {
+        const isSure = await askToConfirm({
+            title: t("unblockQuestion", { name }),
+            message: t("unblockWarning"),
+            confirmLabel: t("unblock"),
+        })
+        if (!isSure) return
         await unblock.run({ params: { userId } })
         showToast(t("unblockDone"))
     }
@@ -31,7 +37,7 @@ export function BlockedUsersScreen(): ReactElement {
                         name={person.displayName}
                         since={person.createdAt}
                         liftLabel={t("unblock")}
-                        onLift={() => lift(person.userId)}
+                        onLift={() => lift(person.userId, person.displayName)}
                     />
                 )}
                 empty={

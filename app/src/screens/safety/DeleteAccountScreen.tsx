@@ -47,11 +47,14 @@ export function DeleteAccountScreen(): ReactElement {
         <Screen
             title={t("deletion.title")}
             footer={
-                <Button
-                    variant="danger"
-                    label={t("deletion.confirm")}
-                    onPress={form.submit}
-                />
+                <>
+                    <InlineAlert tone="danger" message={form.error} />
+                    <Button
+                        variant="danger"
+                        label={t("deletion.confirm")}
+                        onPress={form.submit}
+                    />
+                </>
             }
         >
             <InlineAlert tone="warning" message={t("deletion.warning")} />
@@ -66,8 +69,8 @@ export function DeleteAccountScreen(): ReactElement {
                 label={prompt}
                 autoCapitalize="characters"
                 autoCorrect={false}
+                autoComplete="off"
             />
-            <InlineAlert tone="danger" message={form.error} />
         </Screen>
     )
 }

@@ -9,9 +9,15 @@ import { ReportGroupCard } from "../../components/features/safety/ReportGroupCar
 import { usePagedQuery } from "../../hooks/usePagedQuery"
 import { goTo } from "../../navigation/navigate"
 
+const REFRESH_MS = 30_000
+
 export function StaffReportsScreen(): ReactElement {
     const { t } = useTranslation("safety")
-    const queue = usePagedQuery(moderationApi.queue, { query: {} })
+    const queue = usePagedQuery(
+        moderationApi.queue,
+        { query: {} },
+        { refetchInterval: REFRESH_MS },
+    )
     return (
         <Screen
             title={t("queueTitle")}

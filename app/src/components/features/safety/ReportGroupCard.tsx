@@ -43,8 +43,8 @@ export function ReportGroupCard({
         reasons.some(({ reason }) => reason === "false_credentials")
 
     async function decide(action: StaffAction): Promise<void> {
-        if (action !== "dismiss" && !(await confirmAction(action, targetType)))
-            return
+        // Even to dismiss: the next card slides under a second tap.
+        if (!(await confirmAction(action, targetType))) return
         await settle.run({ params: { id, action } })
         showToast(t(`done.${action}`))
     }
@@ -58,12 +58,20 @@ export function ReportGroupCard({
                 title={t(`targets.${targetType}`, { name: author.displayName })}
                 subtitle={t("since", { date: format.date(group.createdAt) })}
                 status={t("reportCount", { count })}
+                onPress={
+                    author.isProfessional
+                        ? () => goTo("Profile", { userId: author.userId })
+                        : undefined
+                }
             >
                 <Row wrap>
                     {reasons.map(({ reason, count: times }) => (
                         <Tag
                             key={reason}
-                            label={`${t(`reasons.${reason}`)} · ${times}`}
+                            label={
+                                t(`reasons.${reason}`) +
+                                (times > 1 ? ` · ${times}` : "")
+                            }
                         />
                     ))}
                 </Row>
@@ -78,6 +86,7 @@ export function ReportGroupCard({
                         variant="link"
                         icon="card-account-details-outline"
                         label={t("openCase")}
+                        style={styles.link}
                         onPress={() =>
                             goTo("StaffCase", { professionalId: author.userId })
                         }
@@ -116,4 +125,5 @@ export function ReportGroupCard({
 const styles = StyleSheet.create({
     spaced: { paddingBottom: SPACE.md },
     choice: { flexGrow: 1 },
+    link: { alignSelf: "flex-start", marginVertical: -SPACE.sm },
 })

@@ -20,6 +20,14 @@ import { Sheet } from "../../common/Sheet"
 import { TextField } from "../../common/TextField"
 import { SafetyMenu } from "./SafetyMenu"
 
+const REASON_ICONS = {
+    spam: "email-alert-outline",
+    false_credentials: "card-bulleted-off-outline",
+    offensive: "emoticon-angry-outline",
+    harassment: "account-alert-outline",
+    other: "dots-horizontal-circle-outline",
+} as const
+
 export function SafetySheet({
     subject,
 }: {
@@ -72,6 +80,7 @@ export function SafetySheet({
                 options={REPORT_REASONS.map((value) => ({
                     value,
                     label: t(`reasons.${value}`),
+                    icon: REASON_ICONS[value],
                 }))}
             />
             <TextField
