@@ -1,7 +1,6 @@
 import type { Page } from "@playwright/test"
 import {
     deskOf,
-    editProfile,
     freshLicenseNumber,
     sendIdentity,
     sendLicense,
@@ -15,11 +14,7 @@ import {
     ok,
     test,
 } from "./support/fixtures"
-
-const button = (page: Page, name: string) =>
-    page.getByRole("button", { name, exact: true })
-const radio = (page: Page, name: string) =>
-    page.getByRole("radio", { name, exact: true })
+import { approveLicense, button, fillIdentity, radio } from "./support/review"
 
 async function choosePhoto(page: Page, side: string, width = 900) {
     const chooser = page.waitForEvent("filechooser")
@@ -28,20 +23,6 @@ async function choosePhoto(page: Page, side: string, width = 900) {
     await (
         await chooser
     ).setFiles({ name: "ine.jpg", mimeType: "image/jpeg", buffer })
-}
-
-async function fillIdentity(page: Page) {
-    await button(page, "Same as the profile’s").click()
-    await page.getByLabel("Valid through (year)").fill("2099")
-    for (const box of await page.getByRole("checkbox").all()) await box.click()
-}
-
-async function approveLicense(page: Page) {
-    await button(page, "Same as on the ID").click()
-    await expect(button(page, "Approve license")).toBeDisabled()
-    await radio(page, "Matches").click()
-    await button(page, "Approve license").click()
-    await expect(page).not.toHaveURL(page.url())
 }
 
 test("Acceptance 2: an approved license puts a profile among the verified, with two badges", async ({
@@ -151,7 +132,7 @@ for (const width of [390, 1280]) {
         await page.setViewportSize(viewport)
         const card = page.getByTestId("credential-license")
         await expect(card).toContainText(
-            /Rejected.*not in the registry.*Falta un dígito/,
+            /Rejected.*not in the registry.*Falta un dígito/s,
         )
         await expect(card).not.toContainText("Solo para el equipo")
         await button(page, "Correct and resend").click()
@@ -222,76 +203,4 @@ test("ID photos outlast a failed upload and a restart, and leave the device once
     await button(page, "Send ID").click()
     await button(page, "Agree and continue").click()
     await expect(button(page, "Take photo: Front")).toBeVisible()
-})
-
-test("a held or changed case cannot be decided, and warnings are put to the reviewer", async ({
-    server,
-    open,
-    openAnother,
-}) => {
-    const [person, staff] = [
-        await createProfessional(server),
-        await createStaff(server),
-    ]
-    await ok(sendIdentity(person))
-    const page = await open(staff, `staff/cases/${person.id}`)
-    await expect(page.getByText("Case claimed")).toBeVisible()
-    await fillIdentity(page)
-
-    const second = await openAnother(
-        await createStaff(server),
-        `staff/cases/${person.id}`,
-    )
-    await expect(second.getByText(/Sara Revisora has this case/)).toBeVisible()
-    await expect(button(second, "Reject")).toBeDisabled()
-
-    await editProfile(person, { displayName: "Otro Nombre Distinto" })
-    await page.keyboard.press("Control+Enter")
-    await button(page, "Approve anyway").click()
-    await button(page, "Review it again").click()
-    await expect(page.getByLabel("Legal name")).toHaveValue("Pablo Pérez Luna")
-    await expect(page.getByRole("checkbox", { checked: true })).toHaveCount(0)
-    await expect(
-        page.getByText("The legal name differs from the profile’s."),
-    ).toBeVisible()
-    expect((await deskOf(staff).open(person.id)).credentials[0].state).toBe(
-        "pending",
-    )
-})
-
-test("a reviewer rotates a photo, visits the registry without losing what was typed, and postpones", async ({
-    server,
-    open,
-}) => {
-    const person = await createProfessional(server)
-    const staff = await createStaff(server)
-    const identity = await ok(sendIdentity(person))
-    const { licenseNumber } = await ok(sendLicense(person))
-    const registryUrl = `${server.url}/robots.txt`
-    server.context.settings.REGISTRY_URL = registryUrl
-
-    const page = await open(staff, `staff/cases/${person.id}`)
-    await page.context().grantPermissions(["clipboard-read", "clipboard-write"])
-    await page
-        .getByRole("button", { name: /^Rotate/ })
-        .first()
-        .click()
-    await expect(page.locator('[style*="rotate(90deg)"]')).toHaveCount(1)
-
-    await ok(deskOf(staff).approve(identity))
-    await page.reload()
-    await button(page, "Same as on the ID").click()
-    await page.getByRole("button", { name: /^Copy/ }).click()
-    await expect
-        .poll(() => page.evaluate(() => navigator.clipboard.readText()))
-        .toBe(licenseNumber)
-    const tab = page.context().waitForEvent("page")
-    await page.getByRole("button", { name: /^Open.*registry/ }).click()
-    await expect(await tab).toHaveURL(registryUrl)
-    await (await tab).close()
-    await expect(page.getByRole("textbox").first()).toHaveValue(
-        "PÉREZ LUNA PABLO",
-    )
-    await button(page, "The registry is down: postpone").click()
-    await expect(page.getByText(/Case postponed for/)).toBeVisible()
 })

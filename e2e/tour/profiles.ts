@@ -38,14 +38,27 @@ export const stops: Stop[] = [
         path: "me/profile",
         act: (page) => page.getByRole("button", { name: /^Profes/ }).click(),
     },
-    { name: "edit", as: "professional", path: "me/profile" },
+    { name: "edit", as: "professional", path: "me/profile", isInDocs: true },
+    {
+        name: "training",
+        as: "professional",
+        path: "me/profile",
+        act: (page) =>
+            page
+                .getByRole("button", { name: /Agregar formación|Add training/ })
+                .scrollIntoViewIfNeeded(),
+    },
     { name: "public directory", path: "/?profession=medico&city=guadalajara" },
     {
         name: "public page",
+        isInDocs: true,
         async path({ account }) {
             const professional = await account("professional")
             return `/p/${(await ok(professional.get("/me/profile"))).slug}`
         },
     },
     { name: "public deletion page", path: "/delete-account" },
+    { name: "public terms", path: "/terms" },
+    { name: "public no match", path: "/?city=Atlántida+Perdida" },
+    { name: "public missing page", path: "/p/nadie" },
 ]

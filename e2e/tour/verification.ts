@@ -50,6 +50,17 @@ export const stops: Stop[] = [
             return person
         },
     },
+    {
+        name: "waiting",
+        path: "verification",
+        async as(tools) {
+            const person = await newcomer(tools)
+            await ok(sendIdentity(person))
+            await ok(sendLicense(person))
+            return person
+        },
+    },
+    { name: "verified", as: "professional", path: "verification" },
     { name: "privacy notice", as: newcomer, path: "verification/identity" },
     {
         name: "capture",
@@ -71,6 +82,12 @@ export const stops: Stop[] = [
         path: ofDemoProfessional("pro"),
         act: (page) => page.getByTestId("badge").last().click(),
     },
+    {
+        name: "specialty sheet",
+        as: newcomer,
+        path: "verification/license",
+        act: (page) => press(page, /^(Especialidad|Specialty)/),
+    },
     { name: "queue", as: "staff", path: "staff/cases", isInDocs: true },
     {
         name: "queue filters",
@@ -81,6 +98,20 @@ export const stops: Stop[] = [
     { name: "identity", as: "staff", path: queued(0), isInDocs: true },
     { name: "license", as: "staff", path: queued(1), isInDocs: true },
     { name: "desk", as: "staff", path: queued(2), width: 1280, isInDocs: true },
+    { name: "license at a desk", as: "staff", path: queued(9), width: 1280 },
+    { name: "no ID", as: "staff", path: queued(7) },
+    {
+        name: "reasons",
+        as: "staff",
+        path: queued(4),
+        act: (page) => press(page, /^(Rechazar|Reject)$/),
+    },
+    {
+        name: "history",
+        as: "staff",
+        path: ofDemoProfessional("staff/cases"),
+        act: (page) => press(page, /Ver todo|See all/),
+    },
     {
         name: "rejection",
         as: "staff",

@@ -12,6 +12,8 @@ export interface QueueFilters {
 
 interface ReviewState {
     filters: QueueFilters
+    /** The cases passed over since the reviewer last started from the queue. */
+    skipped: string[]
     /** What was typed, by credential. */
     drafts: Record<string, object | undefined>
 }
@@ -19,6 +21,7 @@ interface ReviewState {
 /** In memory only: staff data is never written to the device. */
 export const useReviewStore = create<ReviewState>(() => ({
     filters: {},
+    skipped: [],
     drafts: {},
 }))
 

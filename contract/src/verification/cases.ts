@@ -122,9 +122,11 @@ export const queueQuery = pageQuery.extend({
 })
 export type QueueQuery = z.output<typeof queueQuery>
 
+export const MOST_SKIPPED = 200
+
 export const nextCaseInput = caseFilters.extend({
-    /** The case being left, which is not offered again. */
-    after: idSchema.optional(),
+    /** Cases that the reviewer has passed over, which are not offered again. */
+    skipped: z.array(idSchema).max(MOST_SKIPPED).optional(),
 })
 export type NextCaseInput = z.output<typeof nextCaseInput>
 

@@ -105,8 +105,8 @@ test("the next case skips what is claimed, postponed or without an ID", async ()
         await applicant("Beto"),
         await applicant("Caro"),
     ]
-    const next = async (who: Person, after?: string) =>
-        (await ok(who.post("/staff/queue/next", { after }))).professionalId
+    const next = async (who: Person, ...skipped: string[]) =>
+        (await ok(who.post("/staff/queue/next", { skipped }))).professionalId
     expect(await next(colleague)).toBe(ana.id)
     expect(await next(staff)).toBe(beto.id)
     await ok(staff.post(`/staff/cases/${beto.id}/postpone`))
@@ -116,6 +116,7 @@ test("the next case skips what is claimed, postponed or without an ID", async ()
     expect(await next(staff, caro.id)).toBeNull()
     server.clock.advance(HOUR_MS)
     expect(await next(staff, ana.id)).toBe(beto.id)
+    expect(await next(staff, ana.id, beto.id)).toBe(caro.id)
 })
 
 test("a closed account leaves the queue, and any professional's case opens", async () => {

@@ -199,7 +199,7 @@ export async function claimNextCase(
                 isAccountOpen,
                 ofKind(db, input, true),
                 input.profession && eq(cases.profession, input.profession),
-                notInArray(id, [reviewerId, input.after ?? reviewerId]),
+                notInArray(id, [reviewerId, ...(input.skipped ?? [])]),
                 or(
                     isNull(claimedUntil),
                     lte(claimedUntil, now),

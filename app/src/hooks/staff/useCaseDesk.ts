@@ -7,9 +7,11 @@ import { caseApi } from "@avalado/contract/verification/staffEndpoints"
 import { useNavigation } from "@react-navigation/native"
 import { useState } from "react"
 import { goBack, replaceWith } from "../../navigation/navigate"
+import type { RouteName } from "../../navigation/params"
 import { hasCode } from "../../services/api/ApiError"
 import { invalidate, keyOf, queryClient } from "../../services/api/queryClient"
-import { showError } from "../../store/overlayStore"
+import { showError, showToast } from "../../store/overlayStore"
+import { saveReviewDraft } from "../../store/reviewStore"
 import { useUser } from "../useUser"
 import { claimNextCase } from "./nextCase"
 import { useClaim } from "./useClaim"
@@ -26,10 +28,22 @@ export interface Desk {
     acceptChange: () => void
     /** Sends a change, and reloads the case whether or not it was accepted. */
     act: (call: () => Promise<unknown>) => Promise<void>
-    /** After a decision: the case's next credential, or else the next case. */
-    advance: () => Promise<void>
+    /** Sends a decision, then opens the case's next credential, or else the next case. */
+    decide: (
+        credentialId: string,
+        call: () => Promise<unknown>,
+        notice: string,
+    ) => Promise<void>
+    /** From sending a decision until what follows it is open. */
+    isDeciding: boolean
     moveOn: () => Promise<void>
 }
+
+// A case opened from a hint or a report leads back there, where work is still open.
+const DETOUR_ORIGINS: string[] = [
+    "StaffCase",
+    "StaffReports",
+] satisfies RouteName[]
 
 export function approvedIdentityOf({
     credentials,
@@ -51,6 +65,7 @@ export function useCaseDesk(staffCase: Case): Desk {
     const navigation = useNavigation()
     const [version, setVersion] = useState(staffCase.version)
     const [selectedId, select] = useState<string>()
+    const [isDeciding, setIsDeciding] = useState(false)
     useClaim(professionalId, !isOwn && staffCase.waitingSince !== null)
 
     function lockOf(): Desk["lock"] {
@@ -66,40 +81,59 @@ export function useCaseDesk(staffCase: Case): Desk {
         else goBack()
     }
 
+    async function act(call: () => Promise<unknown>): Promise<void> {
+        try {
+            await call()
+        } catch (error) {
+            // The reload removes the form that would have shown these.
+            if (
+                hasCode(error, "already_decided") ||
+                hasCode(error, "not_pending")
+            )
+                showError(error)
+            throw error
+        } finally {
+            await invalidate(caseApi.read)
+        }
+    }
+
+    async function advance(): Promise<void> {
+        const fresh = queryClient.getQueryData<Case>(
+            keyOf(caseApi.read, { params: { professionalId } }),
+        )
+        const next = fresh && firstToDecide(fresh)
+        if (next) return select(next.id)
+        if (!navigation.isFocused()) return
+        const origin = navigation.getState()?.routes.at(-2)?.name
+        if (origin && DETOUR_ORIGINS.includes(origin)) goBack()
+        // The decision stands even if the next case cannot be fetched.
+        else await moveOn().catch(showError)
+    }
+
     return {
         staffCase,
         version,
         lock: lockOf(),
+        isDeciding,
         selected:
             credentials.find(({ id }) => id === selectedId) ??
             credentials.find(({ state }) => state === "pending") ??
             credentials[0],
         select,
         acceptChange: () => setVersion(staffCase.version),
-        async act(call) {
+        act,
+        async decide(credentialId, call, notice) {
+            select(credentialId)
+            setIsDeciding(true)
             try {
-                await call()
-            } catch (error) {
-                // The reload removes the form that would have shown these.
-                if (
-                    hasCode(error, "already_decided") ||
-                    hasCode(error, "not_pending")
-                )
-                    showError(error)
-                throw error
+                await act(call)
+                saveReviewDraft(credentialId)
+                showToast(notice)
+                void invalidate(profileApi.read)
+                await advance()
             } finally {
-                await invalidate(caseApi.read)
+                setIsDeciding(false)
             }
-        },
-        async advance() {
-            const fresh = queryClient.getQueryData<Case>(
-                keyOf(caseApi.read, { params: { professionalId } }),
-            )
-            const next = fresh && firstToDecide(fresh)
-            void invalidate(profileApi.read)
-            if (next) select(next.id)
-            // The decision stands even if the next case cannot be fetched.
-            else await moveOn().catch(showError)
         },
         moveOn,
     }

@@ -6,7 +6,6 @@ import { useEffect } from "react"
 import { useTranslation } from "react-i18next"
 import * as z from "zod"
 import { callApi } from "../../services/api/client"
-import { showToast } from "../../store/overlayStore"
 import { readReviewDraft, saveReviewDraft } from "../../store/reviewStore"
 import { type CheckedForm, useCheckedForm } from "../useCheckedForm"
 import type { Desk } from "./useCaseDesk"
@@ -78,12 +77,11 @@ export function useIdentityReview(
         }),
         async onSubmit(body) {
             if (!(await hints.confirmWarnings())) return
-            await desk.act(() =>
-                callApi(reviewApi.approve, { params: { id }, body }),
+            await desk.decide(
+                id,
+                () => callApi(reviewApi.approve, { params: { id }, body }),
+                t("identity.approved"),
             )
-            saveReviewDraft(id)
-            showToast(t("identity.approved"))
-            await desk.advance()
         },
     })
     const { values } = form

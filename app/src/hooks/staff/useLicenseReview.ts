@@ -79,27 +79,25 @@ export function useLicenseReview(
                 : null,
         }),
         async onSubmit(body, { specialty }) {
-            const { isApproval } = intent.current
-            if (isApproval && !(await confirmWarnings())) return
             const recorded: Record<string, unknown> = { ...credential, version }
-            await desk.act(async () => {
+            async function record(): Promise<void> {
                 if (
                     Object.entries(body).some(
                         ([name, value]) => recorded[name] !== value,
                     )
-                ) {
+                )
                     await callApi(reviewApi.recordRegistry, { params, body })
-                }
-                if (isApproval)
-                    await callApi(reviewApi.approve, {
-                        params,
-                        body: { version, specialty },
-                    })
-            })
-            if (!isApproval) return
-            saveReviewDraft(id)
-            showToast(t("license.approved"))
-            await desk.advance()
+            }
+            async function approve(): Promise<void> {
+                await record()
+                await callApi(reviewApi.approve, {
+                    params,
+                    body: { version, specialty },
+                })
+            }
+            if (!intent.current.isApproval) await desk.act(record)
+            else if (await confirmWarnings())
+                await desk.decide(id, approve, t("license.approved"))
         },
     })
     const { values } = form

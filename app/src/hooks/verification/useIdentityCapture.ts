@@ -1,22 +1,20 @@
-import { profileApi } from "@avalado/contract/profiles/endpoints"
+import type { Credential } from "@avalado/contract/verification/credentials"
 import { credentialApi } from "@avalado/contract/verification/endpoints"
 import {
     type IdPage,
     type IdType,
     pagesOf,
 } from "@avalado/contract/verification/rules"
-import { useNavigation } from "@react-navigation/native"
 import { useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { leaveForVerification } from "../../navigation/leaveForVerification"
 import { hasCode } from "../../services/api/ApiError"
 import type { PickedFile } from "../../services/media/PickedFile"
 import { uploadFile } from "../../services/media/uploadFile"
 import { useIdentityDraftStore } from "../../store/identityDraftStore"
 import { showToast } from "../../store/overlayStore"
 import { type KeptFile, useKeptFile } from "../media/useKeptFile"
-import { useApiMutation } from "../useApiMutation"
 import { useApiQuery } from "../useApiQuery"
+import { useCredentialSubmission } from "./useCredentialSubmission"
 
 export interface PageDraft extends KeptFile {
     page: IdPage
@@ -26,6 +24,8 @@ export interface PageDraft extends KeptFile {
 export interface IdentityCapture {
     idType: IdType
     pages: PageDraft[]
+    /** The ID that this one corrects. */
+    rejected: Credential | undefined
     /** After a try to send, missing photos are pointed out. */
     wasTried: boolean
     progress: { current: number; total: number; share: number } | null
@@ -35,7 +35,7 @@ export interface IdentityCapture {
 
 export function useIdentityCapture(): IdentityCapture {
     const { t } = useTranslation("verification")
-    const navigation = useNavigation()
+
     const rejected = useApiQuery(
         credentialApi.mine,
         {},
@@ -57,9 +57,7 @@ export function useIdentityCapture(): IdentityCapture {
         isOptional:
             page === "selfie" && rejected?.rejectReason !== "selfie_required",
     }))
-    const submission = useApiMutation(credentialApi.submit, {
-        invalidates: [credentialApi.mine, profileApi.read],
-    })
+    const send = useCredentialSubmission()
     // Retry sends only the photos that did not arrive.
     const uploaded = useRef(new Map<string, string>())
     const [wasTried, setWasTried] = useState(false)
@@ -101,11 +99,7 @@ export function useIdentityCapture(): IdentityCapture {
             const docUrls = await uploadAll(
                 pages.flatMap(({ file }) => file ?? []),
             )
-            await submission.run({
-                body: { kind: "identity", idType, docUrls },
-            })
-            showToast(t("submitted"))
-            if (navigation.isFocused()) leaveForVerification()
+            await send({ kind: "identity", idType, docUrls })
             await discard()
             useIdentityDraftStore.setState(
                 useIdentityDraftStore.getInitialState(),
@@ -119,5 +113,5 @@ export function useIdentityCapture(): IdentityCapture {
         }
     }
 
-    return { idType, pages, wasTried, progress, failure, submit }
+    return { idType, pages, rejected, wasTried, progress, failure, submit }
 }

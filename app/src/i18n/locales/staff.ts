@@ -14,11 +14,13 @@ export const staff = defineTexts({
             median: "Mediana de respuesta",
             next: "Revisar el siguiente",
             none: "No quedan casos que puedas decidir ahora",
+            end: "Llegaste al final de la fila",
             empty: "No hay casos en espera",
             noMatches: "Ningún caso coincide",
             mine: "Míos",
             mineHint: "Los casos que has tomado tú.",
             kind: "Tipo",
+            anyProfession: "Todas",
             state: "Estado",
             show: "Ver casos",
             licenses_one: "Cédula",
@@ -30,7 +32,7 @@ export const staff = defineTexts({
         },
         state: {
             pending: "En espera",
-            ready: "Por decidir",
+            ready: "Listo para decidir",
             postponed: "Pospuesto",
             verified: "Verificado",
             rejected: "Rechazado",
@@ -50,6 +52,10 @@ export const staff = defineTexts({
             changed:
                 "La persona cambió su caso mientras lo revisabas. Ya ves la versión nueva.",
             acknowledge: "Revisar de nuevo",
+            lacksIdentity:
+                "Aún no hay una identificación aprobada ni en revisión, así que sus cédulas no pueden aprobarse.",
+            postponed:
+                "Este caso se pospuso hasta las {{time}} porque el registro no respondía.",
             openOther: "Abrir el caso de {{name}}",
         },
         keys: {
@@ -74,11 +80,13 @@ export const staff = defineTexts({
             median: "Median to decide",
             next: "Review the next case",
             none: "No cases are left for you to decide now",
+            end: "You have reached the end of the queue",
             empty: "No cases are waiting",
             noMatches: "No cases match",
             mine: "Mine",
             mineHint: "The cases that you have claimed.",
             kind: "Kind",
+            anyProfession: "Any",
             state: "State",
             show: "Show cases",
             licenses_one: "License",
@@ -106,10 +114,14 @@ export const staff = defineTexts({
             own: "This is your own case: another reviewer must take it.",
             held: "{{name}} has this case until {{time}}. You can look at it, but not decide it.",
             suspended:
-                "This account is suspended. Nothing of it can be approved.",
+                "This account is suspended. Its credentials cannot be approved.",
             changed:
                 "The applicant changed this case while you were on it. You now see the new version.",
             acknowledge: "Review it again",
+            lacksIdentity:
+                "No ID is approved or under review yet, so these licenses cannot be approved.",
+            postponed:
+                "This case was postponed until {{time}} because the registry was down.",
             openOther: "Open the case of {{name}}",
         },
         keys: {

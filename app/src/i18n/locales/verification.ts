@@ -47,8 +47,14 @@ export const verification = defineTexts({
             identity:
                 "Falta tu identificación. La cédula se aprueba después de ella.",
             license:
-                "Falta una cédula de {{profession}}, la profesión de tu perfil.",
+                "Falta la cédula de la profesión de tu perfil: {{profession}}.",
             wait: "Una persona revisará lo que enviaste. Te avisaremos en cuanto decida.",
+            correct:
+                "Abajo está el motivo y cómo resolverlo. Después, envíala de nuevo.",
+        },
+        onward: {
+            wait: "Mientras tanto, agrega tus servicios",
+            done: "Ver mi perfil",
         },
         card: {
             notSent: "Sin enviar",
@@ -66,7 +72,7 @@ export const verification = defineTexts({
             shown: "Su insignia ya aparece en tu perfil.",
             photosUntil: "Borraremos las fotos el {{date}}.",
             backs: "Respalda: {{specialty}}.",
-            message: "Mensaje de quien revisó: «{{message}}»",
+            message: "Quien revisó escribió: «{{message}}»",
             resubmit: "Corregir y reenviar",
             withdraw: "Retirar",
         },
@@ -143,10 +149,16 @@ export const verification = defineTexts({
             done: "Clients see your badges and find you when they search verified only.",
             both: "Send your ID and your license. A person on our team checks both.",
             identity:
-                "Your ID is still needed. A license is approved after it.",
+                "We still need your ID. A license can be approved only after it.",
             license:
-                "A license as {{profession}}, the profession on your profile, is still needed.",
+                "We still need your license for the profession on your profile: {{profession}}.",
             wait: "A person will check what you sent. We will tell you as soon as they decide.",
+            correct:
+                "The reason, and how to put it right, are below. Then send it again.",
+        },
+        onward: {
+            wait: "Meanwhile, add your services",
+            done: "See my profile",
         },
         card: {
             notSent: "Not sent",
@@ -162,7 +174,7 @@ export const verification = defineTexts({
                 "It will be looked up in the national registry, and can be approved after your identity.",
             shown: "Its badge is on your profile.",
             photosUntil: "We will erase the photos on {{date}}.",
-            backs: "Backs: {{specialty}}.",
+            backs: "It covers {{specialty}}.",
             message: "From the reviewer: “{{message}}”",
             resubmit: "Correct and resend",
             withdraw: "Withdraw",

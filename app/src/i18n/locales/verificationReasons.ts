@@ -27,7 +27,7 @@ export const verificationReasons = defineTexts({
             unaccepted_document:
                 "Envía tu INE, pasaporte, tarjeta de residencia o CURP biométrica. La cédula no sirve como identificación.",
             identity_mismatch:
-                "Tu nombre, foto y fecha de nacimiento deben ser los de tu identificación. Corrige tu perfil y envíala de nuevo.",
+                "Tu nombre, foto y fecha de nacimiento deben ser los de tu identificación. Corrige tu perfil y envíala de nuevo. Si el error está en la fecha, escríbenos desde Ajustes.",
             selfie_required:
                 "Envíala de nuevo, con una selfie en la que la sostengas junto a tu cara.",
             not_in_registry:
@@ -80,7 +80,7 @@ export const verificationReasons = defineTexts({
             unaccepted_document:
                 "Send your INE, passport, residence card or biometric CURP. A license is not an ID.",
             identity_mismatch:
-                "Your name, photo and birth date must be those on your ID. Correct your profile and send it again.",
+                "Your name, photo and birth date must be those on your ID. Correct your profile and send it again. If the birth date is wrong, write to us from Settings.",
             selfie_required:
                 "Send it again, with a selfie in which you hold it beside your face.",
             not_in_registry:
@@ -88,7 +88,7 @@ export const verificationReasons = defineTexts({
             registry_mismatch:
                 "The name, profession and institution must be those that the registry shows. Check them and send it again.",
             wrong_profession:
-                "Choose the profession on your license, or send the license for the one you practise.",
+                "Choose the profession on your license, or send the license for the one you practice.",
             state_license:
                 "Send the number of your federal license, the one that the SEP issues.",
             sanctioned:

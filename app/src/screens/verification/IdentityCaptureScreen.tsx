@@ -9,6 +9,7 @@ import { ProgressBar } from "../../components/common/ProgressBar"
 import { Screen } from "../../components/common/Screen"
 import { PhotoSlot } from "../../components/features/verification/PhotoSlot"
 import { PrivacyNotice } from "../../components/features/verification/PrivacyNotice"
+import { RejectionAlert } from "../../components/features/verification/RejectionAlert"
 import { useIdentityCapture } from "../../hooks/verification/useIdentityCapture"
 import { describeError } from "../../services/api/ApiError"
 import { useIdentityDraftStore } from "../../store/identityDraftStore"
@@ -23,7 +24,7 @@ const TYPE_ICONS: Record<IdType, IconName> = {
 export function IdentityCaptureScreen(): ReactElement {
     const { t } = useTranslation(["verification", "common"])
     const hasReadNotice = useIdentityDraftStore((draft) => draft.hasReadNotice)
-    const { idType, pages, wasTried, progress, failure, submit } =
+    const { idType, pages, rejected, wasTried, progress, failure, submit } =
         useIdentityCapture()
 
     if (!hasReadNotice) {
@@ -74,6 +75,7 @@ export function IdentityCaptureScreen(): ReactElement {
                 </>
             }
         >
+            {rejected && <RejectionAlert credential={rejected} />}
             <ChoiceTiles
                 label={t("capture.type")}
                 value={idType}

@@ -22,7 +22,7 @@ export function LicenseFormScreen(): ReactElement {
         <LicenseForm
             verification={query.data}
             rejected={query.data.credentials.find(
-                ({ id }) => id === credentialId,
+                ({ id, state }) => id === credentialId && state === "rejected",
             )}
         />
     )

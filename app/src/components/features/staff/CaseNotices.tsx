@@ -8,7 +8,7 @@ export function CaseNotices({ desk }: { desk: Desk }): ReactElement {
     const { t } = useTranslation(["staff", "verification"])
     const format = useFormat()
     const { lock, staffCase, selected } = desk
-    const { claim } = staffCase
+    const { claim, postponedUntil } = staffCase
     return (
         <>
             {lock === "own" && (
@@ -26,6 +26,18 @@ export function CaseNotices({ desk }: { desk: Desk }): ReactElement {
             )}
             {staffCase.isSuspended && (
                 <InlineAlert tone="danger" message={t("case.suspended")} />
+            )}
+            {staffCase.lacksIdentity && (
+                <InlineAlert tone="warning" message={t("case.lacksIdentity")} />
+            )}
+            {postponedUntil && (
+                <InlineAlert
+                    tone="neutral"
+                    icon="timer-sand"
+                    message={t("case.postponed", {
+                        time: format.time(postponedUntil),
+                    })}
+                />
             )}
             {selected?.reopenCause && (
                 <InlineAlert

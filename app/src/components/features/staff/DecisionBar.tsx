@@ -41,7 +41,8 @@ export function DecisionBar({
     const isWide = useIsWide()
     const [isRejecting, setIsRejecting] = useState(false)
     const approve = usePress(approval?.onPress)
-    const mayReject = !desk.lock
+    // Revoke takes Approve's place while the next case loads, under the same finger.
+    const mayReject = !desk.lock && !desk.isDeciding
     const mayApprove =
         mayReject &&
         !!approval &&

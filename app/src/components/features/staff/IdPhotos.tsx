@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next"
 import { StyleSheet, View } from "react-native"
 import { useIsWide } from "../../../hooks/useIsWide"
 import { InlineAlert } from "../../common/InlineAlert"
+import { Row } from "../../common/Row"
 import { SegmentedControl } from "../../common/SegmentedControl"
-import { Stack } from "../../common/Stack"
 import { PhotoViewer } from "./PhotoViewer"
 
 export function IdPhotos({
@@ -40,11 +40,14 @@ export function IdPhotos({
     )
     // Hidden pages stay mounted, so that turning the card over neither waits nor logs another view.
     return (
-        <Stack gap="sm">
+        <Row wrap align="flex-start">
             {docUrls.map((url, index) => (
                 <View
                     key={url}
-                    style={!isWide && index !== shown && styles.hidden}
+                    style={[
+                        isWide && index > 0 ? styles.shared : styles.whole,
+                        !isWide && index !== shown && styles.hidden,
+                    ]}
                 >
                     <PhotoViewer
                         url={url}
@@ -53,8 +56,13 @@ export function IdPhotos({
                     />
                 </View>
             ))}
-        </Stack>
+        </Row>
     )
 }
 
-const styles = StyleSheet.create({ hidden: { display: "none" } })
+const styles = StyleSheet.create({
+    whole: { width: "100%" },
+    // On a desk the back and the selfie sit side by side, so that neither is missed.
+    shared: { flexBasis: "40%", flexGrow: 1 },
+    hidden: { display: "none" },
+})

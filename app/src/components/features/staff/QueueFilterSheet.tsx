@@ -64,8 +64,9 @@ export function QueueFilterSheet({
             </FieldFrame>
             <ProfessionField
                 label={t("verification:license.profession")}
+                noneLabel={t("queue.anyProfession")}
                 value={filters.profession ?? ""}
-                onChange={(profession) => change({ profession })}
+                onChange={(id) => change({ profession: id || undefined })}
             />
             <SwitchField
                 label={t("queue.mine")}

@@ -14,7 +14,7 @@ import type { Desk } from "../../../hooks/staff/useCaseDesk"
 import { useCheckedForm } from "../../../hooks/useCheckedForm"
 import { useCredentialLook } from "../../../hooks/verification/useCredentialLook"
 import { callApi } from "../../../services/api/client"
-import { confirmDiscard, showToast } from "../../../store/overlayStore"
+import { confirmDiscard } from "../../../store/overlayStore"
 import { readReviewDraft, saveReviewDraft } from "../../../store/reviewStore"
 import { AppText } from "../../common/AppText"
 import { Button } from "../../common/Button"
@@ -62,14 +62,13 @@ export function RejectSheet({
             seenState: state,
         }),
         async onSubmit(body) {
-            await desk.act(() =>
-                callApi(reviewApi.reject, { params: { id }, body }),
+            await desk.decide(
+                id,
+                () => callApi(reviewApi.reject, { params: { id }, body }),
+                t(`decision.${verb}.done`),
             )
-            saveReviewDraft(id)
             saveReviewDraft(draftName)
             onClose()
-            showToast(t(`decision.${verb}.done`))
-            await desk.advance()
         },
     })
     const reason = form.field("reason")

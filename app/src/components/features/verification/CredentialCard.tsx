@@ -14,8 +14,8 @@ import { goTo } from "../../../navigation/navigate"
 import { askToConfirm, showToast } from "../../../store/overlayStore"
 import { AppText } from "../../common/AppText"
 import { Button } from "../../common/Button"
-import { InlineAlert } from "../../common/InlineAlert"
 import { StatusCard } from "../../common/StatusCard"
+import { RejectionAlert } from "./RejectionAlert"
 
 interface CredentialCardProps {
     credential: Credential
@@ -36,16 +36,8 @@ export function CredentialCard({
     const withdrawal = useApiMutation(credentialApi.withdraw, {
         invalidates: [credentialApi.mine, profileApi.read],
     })
-    const {
-        id,
-        kind,
-        state,
-        rejectReason,
-        reopenCause,
-        message,
-        photosExpireAt,
-        confirmedSpecialty,
-    } = credential
+    const { id, kind, state, reopenCause, photosExpireAt, confirmedSpecialty } =
+        credential
 
     async function withdraw(): Promise<void> {
         const isSure = await askToConfirm({
@@ -78,18 +70,7 @@ export function CredentialCard({
 
     return (
         <StatusCard {...look} testID={`credential-${kind}`}>
-            {rejectReason && (
-                <InlineAlert
-                    tone="danger"
-                    title={t(`reason.${rejectReason}`)}
-                    message={t(`remedy.${rejectReason}`)}
-                />
-            )}
-            {!!message && (
-                <AppText variant="small">
-                    {t("card.message", { message })}
-                </AppText>
-            )}
+            <RejectionAlert credential={credential} />
             {lines.length > 0 && (
                 <AppText variant="small" color="muted">
                     {lines.join(" ")}

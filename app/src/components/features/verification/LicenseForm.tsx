@@ -1,18 +1,14 @@
-import { profileApi } from "@avalado/contract/profiles/endpoints"
 import { professionLabel } from "@avalado/contract/profiles/professions"
 import {
     type Credential,
     licenseInput,
     type Verification,
 } from "@avalado/contract/verification/credentials"
-import { credentialApi } from "@avalado/contract/verification/endpoints"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { useApiMutation } from "../../../hooks/useApiMutation"
 import { useLanguage } from "../../../hooks/useLanguage"
 import { useScreenForm } from "../../../hooks/useScreenForm"
-import { leaveForVerification } from "../../../navigation/leaveForVerification"
-import { showToast } from "../../../store/overlayStore"
+import { useCredentialSubmission } from "../../../hooks/verification/useCredentialSubmission"
 import { AppText } from "../../common/AppText"
 import { Button } from "../../common/Button"
 import { InlineAlert } from "../../common/InlineAlert"
@@ -21,6 +17,7 @@ import { TextField } from "../../common/TextField"
 import { ProfessionField } from "../profiles/ProfessionField"
 import { BackedSpecialtyField } from "./BackedSpecialtyField"
 import { InstitutionField } from "./InstitutionField"
+import { RejectionAlert } from "./RejectionAlert"
 
 interface LicenseFormProps {
     verification: Verification
@@ -34,9 +31,7 @@ export function LicenseForm({
 }: LicenseFormProps): ReactElement {
     const { t } = useTranslation("verification")
     const language = useLanguage()
-    const submission = useApiMutation(credentialApi.submit, {
-        invalidates: [credentialApi.mine, profileApi.read],
-    })
+    const send = useCredentialSubmission()
     const form = useScreenForm({
         schema: licenseInput,
         defaults: {
@@ -50,14 +45,16 @@ export function LicenseForm({
             kind: "license",
             replacesId: rejected?.id,
         }),
-        async onSubmit(body) {
-            await submission.run({ body })
-            showToast(t("submitted"))
-            leaveForVerification()
-        },
+        onSubmit: send,
     })
     const isOwnProfession = form.values.profession === verification.profession
-    const reason = rejected?.rejectReason
+
+    function chooseProfession(id: string): void {
+        if (id === form.values.profession) return
+        form.field("profession").onChange(id)
+        form.field("specialty").onChange("")
+    }
+
     return (
         <Screen
             title={t("license.title")}
@@ -68,12 +65,8 @@ export function LicenseForm({
                 </>
             }
         >
-            {reason ? (
-                <InlineAlert
-                    tone="warning"
-                    title={t(`reason.${reason}`)}
-                    message={rejected.message ?? t(`remedy.${reason}`)}
-                />
+            {rejected ? (
+                <RejectionAlert credential={rejected} />
             ) : (
                 <AppText color="muted">{t("license.intro")}</AppText>
             )}
@@ -87,6 +80,7 @@ export function LicenseForm({
             />
             <ProfessionField
                 {...form.field("profession")}
+                onChange={chooseProfession}
                 label={t("license.profession")}
                 hint={
                     isOwnProfession
