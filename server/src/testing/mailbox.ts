@@ -1,4 +1,5 @@
 import { once } from "node:events"
+import type { AddressInfo } from "node:net"
 import { text } from "node:stream/consumers"
 import { SMTPServer, type SMTPServerOptions } from "smtp-server"
 
@@ -38,7 +39,7 @@ export async function startMailbox(options: SMTPServerOptions = {}) {
         state,
         mailsTo,
         environment: {
-            SMTP_URL: `smtp://127.0.0.1:${listener.address().port}`,
+            SMTP_URL: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
             MAIL_FROM: "Avalado <avisos@avalado.test>",
             PUBLIC_URL: "https://avalado.test",
         },
@@ -56,6 +57,6 @@ export async function startMailbox(options: SMTPServerOptions = {}) {
             }
             throw new Error(`No ${screen} link reached ${to}`)
         },
-        stop: () => new Promise((resolve) => server.close(resolve)),
+        stop: () => new Promise<void>((resolve) => server.close(resolve)),
     }
 }
