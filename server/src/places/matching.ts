@@ -106,11 +106,19 @@ function placesUnder(table: Map<string, Place[]>, keys: string[]): Place[] {
     )
 }
 
-/** The places with exactly this name, which may end in the state. Biggest first. */
+/** The places with exactly this name, which may end in the state, the likeliest first. */
 export function placesNamed(words: string[]): Place[] {
     const key = toKey(words)
     const table = byName.has(key) ? byName : byNameAndState
-    return table.has(key) ? placesUnder(table, [key]) : []
+    if (!table.has(key)) return []
+    // Cancún is officially Benito Juárez, but nobody who types that means it.
+    const isKnownSo = ({ name, aliases }: Place): number =>
+        Number(
+            [name, ...aliases].some((each) =>
+                toKey(wordsOf(each)).includes(key),
+            ),
+        )
+    return placesUnder(table, [key]).sort((a, b) => isKnownSo(b) - isKnownSo(a))
 }
 
 /** What unfinished or misspelled words may mean, the likeliest first. */

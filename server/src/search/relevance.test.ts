@@ -26,6 +26,15 @@ function readQueries(file: string) {
         .map((line) => line.split(" => ") as [string, string])
 }
 
+test.each([
+    ["abogado en la benito juarez", "09014"],
+    ["abogado en juarez", "08037"],
+    ["therapist in cancun", "psicologo"],
+    ["physical therapist", "fisioterapeuta"],
+])("%s means %s", (q, label) => {
+    expect(has(ask(q).items[0], label)).toBe(true)
+})
+
 test.each(["tuningQueries.txt", "laterQueries.txt"])(
     "98 in 100 of %s put a right result first",
     (file) => {

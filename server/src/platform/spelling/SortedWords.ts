@@ -55,8 +55,10 @@ export class SortedWords {
             } else {
                 const letter = typed.charCodeAt(used)
                 const start = firstFrom(from, to, depth, letter)
-                const end = firstFrom(start, to, depth, letter + 1)
-                visit(start, end, depth + 1, used + 1, left)
+                if (start < to && words[start]!.charCodeAt(depth) === letter) {
+                    const end = firstFrom(start + 1, to, depth, letter + 1)
+                    visit(start, end, depth + 1, used + 1, left)
+                }
                 if (left > 0) visit(from, to, depth, used + 1, left - 1)
             }
             if (left === 0) return

@@ -1,5 +1,5 @@
 import { licenseKeyOf } from "@avalado/contract/verification/licenseNumbers"
-import { findMunicipality } from "../../places/places"
+import { MUNICIPALITIES } from "../../places/places"
 import { specialtyTerms } from "../vocabulary/topics"
 import { nameWords } from "../vocabulary/words"
 import type { Entry } from "./CardShelf"
@@ -13,16 +13,17 @@ export function isBacked(card: Entry, specialty: string): boolean {
     )
 }
 
+const placeTerms = new Map(
+    MUNICIPALITIES.map(({ id, stateId, metroId }) => [
+        id,
+        [id, stateId, metroId ?? []].flat().map((place) => TERM.place + place),
+    ]),
+)
+
 export function termsOf(card: Entry): Set<string> {
-    const { stateId, metroId } = findMunicipality(card.city)!
     const isVerified = card.verifiedState === "verified"
-    const terms = new Set([
-        EVERYONE,
-        TERM.profession + card.profession,
-        TERM.place + card.city,
-        TERM.place + stateId,
-    ])
-    if (metroId) terms.add(TERM.place + metroId)
+    const terms = new Set(placeTerms.get(card.city))
+    terms.add(EVERYONE).add(TERM.profession + card.profession)
     if (isVerified) terms.add(VERIFIED)
     for (const word of nameWords(card.displayName)) {
         terms.add(TERM.name + word)

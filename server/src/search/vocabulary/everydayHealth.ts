@@ -29,7 +29,7 @@ export const EVERYDAY_HEALTH: Record<string, string> = {
     "Radiología": "rayos X, radiografía, ultrasonido, tomografía, resonancia, x ray",
     "Medicina del deporte": "deportistas, atletas",
 
-    psicologo: "terapia, terapeuta, psicoterapia, salud mental, estrés, autoestima, therapist, counselor, mental health",
+    psicologo: "terapia, terapeuta, psicoterapia, salud mental, estrés, autoestima, counselor, mental health",
     "Psicología clínica": "trastornos, diagnóstico psicológico",
     "Terapia cognitivo-conductual": "fobias, TOC",
     "Terapia de pareja": "matrimonio, infidelidad, celos, terapia matrimonial, marriage",

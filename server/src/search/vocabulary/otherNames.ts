@@ -11,6 +11,7 @@ export const OTHER_NAMES: Record<string, string> = {
     contador: "contabilidad, contaduría, contador público, contaduría pública, contable, accounting",
     dentista: "odontólogo, estomatólogo, cirujano dentista, dentistry",
     nutriologo: "nutrición, nutricionista, dietista, dietitian",
+    psicologo: "therapist",
     fisioterapeuta: "terapia física, terapeuta físico, physiotherapist",
     veterinario: "médico veterinario, médico veterinario zootecnista, vet",
     enfermero: "nursing",
