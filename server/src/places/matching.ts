@@ -112,13 +112,16 @@ export function placesNamed(words: string[]): Place[] {
     const table = byName.has(key) ? byName : byNameAndState
     if (!table.has(key)) return []
     // Cancún is officially Benito Juárez, but nobody who types that means it.
-    const isKnownSo = ({ name, aliases }: Place): number =>
+    const isOnlyOfficial = ({ kind, name, aliases }: Place): number =>
         Number(
-            [name, ...aliases].some((each) =>
-                toKey(wordsOf(each)).includes(key),
-            ),
+            kind === "municipality" &&
+                ![name, ...aliases].some((each) =>
+                    toKey(wordsOf(each)).includes(key),
+                ),
         )
-    return placesUnder(table, [key]).sort((a, b) => isKnownSo(b) - isKnownSo(a))
+    return placesUnder(table, [key]).sort(
+        (a, b) => isOnlyOfficial(a) - isOnlyOfficial(b),
+    )
 }
 
 /** What unfinished or misspelled words may mean, the likeliest first. */

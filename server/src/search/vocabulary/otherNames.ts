@@ -1,3 +1,5 @@
+import { OTHER_PROFESSION_NAMES } from "@avalado/contract/profiles/otherProfessionNames"
+
 /**
  * Names that mean exactly one profession (by id) or specialty (by its Spanish
  * name), beyond those in the profession list and what their endings give.
@@ -5,37 +7,8 @@
  */
 // prettier-ignore
 export const OTHER_NAMES: Record<string, string> = {
-    medico: "medicina, médico cirujano, physician, medicine",
-    abogado: "derecho, abogacía, leyes, attorney, law, solicitor",
-    arquitecto: "arquitectura, architecture",
-    contador: "contabilidad, contaduría, contador público, contaduría pública, contable, accounting",
-    dentista: "odontólogo, estomatólogo, cirujano dentista, dentistry",
-    nutriologo: "nutrición, nutricionista, dietista, dietitian",
-    psicologo: "therapist",
-    fisioterapeuta: "terapia física, terapeuta físico, physiotherapist",
-    veterinario: "médico veterinario, médico veterinario zootecnista, vet",
-    enfermero: "nursing",
-    quiropractico: "quiropraxia, chiropractic",
-    podologo: "podiatra",
-    partero: "comadrona, midwives, midwifery",
-    fonoaudiologo: "logopeda, terapeuta del habla",
-    quimico: "químico farmacéutico biólogo, QFB, chemistry",
-    profesor: "maestro, docente, docencia, teaching",
-    trabajador_social: "trabajo social, social work",
-    criminologo: "criminalista, criminalística",
-    traductor: "traducción, translation",
-    administrador: "administración, administración de empresas, administrador de empresas, business administration",
-    actuario: "actuarial science",
-    valuador: "valuación, tasador",
-    mercadologo: "mercadotecnia, marketing",
-    comunicologo: "comunicación, ciencias de la comunicación",
-    disenador_grafico: "diseño gráfico, graphic design",
-    disenador_de_interiores: "diseño de interiores, interiorismo, interiorista, interior design",
-    urbanista: "urbanismo, urban planning",
-    topografo: "agrimensor, ingeniero topógrafo, surveying",
-    agronomo: "ingeniero agrónomo",
-    ingeniero_electricista: "ingeniería eléctrica",
-    ingeniero_en_sistemas: "ingeniero en computación, ingeniero de software, informática, software engineer",
+    ...OTHER_PROFESSION_NAMES,
+    psicologo: `${OTHER_PROFESSION_NAMES.psicologo}, therapist`,
 
     "Medicina general": "médico general, doctor general, general practitioner, GP",
     "Medicina familiar": "médico familiar, médico de familia, doctor familiar, family doctor",
