@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test"
 import { at, createPractice, MONDAY } from "../server/src/testing/booking"
 import { TEST_START } from "../server/src/testing/clock"
+import { button, loseReply } from "./support/controls"
 import {
     createClient,
     createProfessional,
@@ -12,8 +13,6 @@ import {
 // Monday 1 February 2027, 06:00: that morning's slots are the first on offer.
 test.beforeEach(({ server }) => server.clock.set(TEST_START))
 
-const button = (page: Page, name: string) =>
-    page.getByRole("button", { name, exact: true })
 const times = (page: Page) =>
     page.getByRole("radiogroup", { name: "Times" }).getByRole("radio")
 const card = (page: Page) => page.getByTestId("appointment")
@@ -122,7 +121,7 @@ test("Acceptance 6: a review is offered after completion, and only once", async 
 
     await phone.goto(`${server.url}/app/appointments/${id}/review`)
     await expect(phone.getByText(/already reviewed/)).toBeVisible()
-    await expect(button(phone, "Publish review")).toBeDisabled()
+    await expect(button(phone, "Publish review")).toBeHidden()
     await phone.goto(`${server.url}/app/pro/${professional.id}`)
     await expect(phone.getByTestId("review")).toContainText("Muy atento")
 })
@@ -147,11 +146,7 @@ test("a client in Cancún reads Tijuana's time, and a lost reply books once", as
     await expect(button(page, "Confirm booking")).toBeDisabled()
     await page.context().setOffline(false)
 
-    await page.route(
-        /\/appointments$/,
-        (route) => route.fetch().then(() => route.abort()),
-        { times: 1 },
-    )
+    await loseReply(page, /\/appointments$/)
     await button(page, "Confirm booking").click()
     await expect(page.getByText(/could not connect/)).toBeVisible()
     await button(page, "Confirm booking").click()
@@ -176,6 +171,10 @@ test("a late answer says why, and blocking a booked date warns", async ({
     await expect(page.getByText("Carla Cliente cancelled it.")).toBeVisible()
 
     await page.goto(`${server.url}/app/availability`)
+    await page.getByLabel("Date to block").fill("2027-01-31")
+    await button(page, "Save").click()
+    await expect(page.getByLabel("Date to block")).toBeFocused()
+    await expect(page.getByText("That date has passed.")).toBeVisible()
     await page.getByLabel("Date to block").fill(MONDAY)
     await expect(
         page.getByText(/You have 1 appointment that day/),
@@ -214,4 +213,45 @@ test("a price changed under a client is shown before booking, and deleting keeps
     await expect(desk.getByText("You offer no services yet")).toBeVisible()
     await phone.reload()
     await expect(card(phone)).toContainText("Consulta")
+})
+
+test("only a time in view can be confirmed, and choosing one shows its summary", async ({
+    server,
+    open,
+}) => {
+    const { professional, client } = await createPractice(server)
+    const page = await open(client, `pro/${professional.id}/book`)
+    await page.setViewportSize({ width: 320, height: 480 })
+    for (const leave of [
+        page.getByRole("radio", { name: /February 8/ }),
+        button(page, "Later days"),
+    ]) {
+        await times(page).first().click()
+        await expect(button(page, "Confirm booking")).toBeEnabled()
+        await leave.click()
+        await expect(button(page, "Choose a time")).toBeDisabled()
+    }
+    await page.emulateMedia({ reducedMotion: "reduce" })
+    await times(page).first().click()
+    await expect(page.getByText("Monday, February 15, 2027")).toBeInViewport()
+    await expect(
+        page.getByRole("heading", { name: "Your appointment" }),
+    ).toBeInViewport()
+})
+
+test("a review whose reply is lost is shown as written", async ({
+    server,
+    open,
+}) => {
+    const { professional, client, confirm } = await createPractice(server)
+    const { id } = await confirm(client, at("09:00", "2027-02-01"))
+    server.clock.set(at("10:00", "2027-02-01"))
+    await ok(professional.post(`/appointments/${id}/complete`))
+    const page = await open(client, `appointments/${id}/review`)
+    await page.getByRole("radio", { name: "5 stars" }).click()
+    await page.getByLabel("Your experience").fill("Muy atento y puntual.")
+    await loseReply(page, /\/review$/)
+    await button(page, "Publish review").click()
+    await button(page, "See reviews").click()
+    await expect(page.getByTestId("review")).toContainText("Muy atento")
 })

@@ -1,10 +1,13 @@
 import { createPractice } from "../../server/src/testing/booking"
+import { createProfessional } from "../../server/src/testing/people"
 import { ok } from "../../server/src/testing/requests"
 import type { Page } from "@playwright/test"
 import type { Stop, TourTools } from "../support/tour"
 
 const profilePath = async ({ account }: TourTools) =>
     `pro/${(await account("professional")).id}`
+
+const newProfessional = ({ server }: TourTools) => createProfessional(server)
 
 const pickTime = (page: Page) =>
     page
@@ -24,6 +27,23 @@ export const stops: Stop[] = [
         as: "professional",
         path: "services",
         act: (page) => page.getByText("Terapia individual").click(),
+    },
+    { name: "no services", as: newProfessional, path: "services" },
+    {
+        name: "wrong service",
+        as: newProfessional,
+        path: "services/edit",
+        async act(page) {
+            await page.getByLabel(/Precio|Price/).fill("1.200")
+            await page.getByRole("button", { name: /Guardar|Save/ }).click()
+        },
+    },
+    {
+        name: "durations",
+        as: newProfessional,
+        path: "services/edit",
+        act: (page) =>
+            page.getByRole("button", { name: /Duraci|Duration/ }).click(),
     },
     { name: "hours", as: "professional", path: "availability" },
     {
@@ -72,6 +92,7 @@ export const stops: Stop[] = [
         act: pickTime,
     },
     { name: "appointments", as: "client", path: "appointments" },
+    { name: "past", as: "client", path: "appointments?list=past" },
     { name: "no appointments", as: "professional", path: "appointments" },
     {
         name: "cancel",
@@ -90,7 +111,9 @@ export const stops: Stop[] = [
                 .first()
                 .click(),
     },
-    { name: "calendar", as: "professional", path: "calendar" },
+    { name: "calendar", as: "professional", path: "calendar", isInDocs: true },
+    { name: "requests", as: "professional", path: "calendar?view=pending" },
+    { name: "empty calendar", as: newProfessional, path: "calendar" },
     { name: "week", as: "professional", path: "calendar?view=week" },
     {
         name: "review form",

@@ -1,4 +1,3 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native"
 import type { FieldValues } from "react-hook-form"
 import type * as z from "zod"
 import {
@@ -6,16 +5,14 @@ import {
     type FormOptions,
     useCheckedForm,
 } from "./useCheckedForm"
+import { useLeaveQuestion } from "./useLeaveQuestion"
 
 /** A checked form that asks before its screen is left with unsaved changes. */
 export function useScreenForm<
     Schema extends z.ZodType,
     Values extends FieldValues,
 >(options: FormOptions<Schema, Values>): CheckedForm<Values> {
-    const navigation = useNavigation()
     const form = useCheckedForm(options)
-    usePreventRemove(form.isDirty, async ({ data }) => {
-        if (await form.mayDiscard()) navigation.dispatch(data.action)
-    })
+    useLeaveQuestion(form.isDirty, form.mayDiscard)
     return form
 }

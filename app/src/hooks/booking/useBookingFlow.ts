@@ -20,7 +20,7 @@ export interface BookingFlow {
     slot: Slot | undefined
     form: CheckedForm<{ note: string }>
     chooseService: (id: string) => void
-    chooseSlot: (slot: Slot) => void
+    chooseSlot: (slot: Slot | undefined) => void
 }
 
 const noteInput = bookingInput.pick({ note: true })
@@ -83,6 +83,7 @@ export function useBookingFlow(services: Service[]): BookingFlow {
         slot,
         form,
         chooseService(id) {
+            if (id === service?.id) return
             setServiceId(id)
             choose(undefined)
         },

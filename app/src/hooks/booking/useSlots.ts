@@ -4,6 +4,7 @@ import { useState } from "react"
 import { type ApiQuery, useApiQuery } from "../useApiQuery"
 
 export interface Slots {
+    /** While other days load it holds the last ones, as `isPlaceholderData`. */
     query: ApiQuery<SlotList>
     /** Moves the two weeks in view. */
     showFrom: (date: string) => void
@@ -20,7 +21,7 @@ export function useSlots(
             params: { id: professionalId },
             query: { serviceId: serviceId ?? "", from },
         },
-        { enabled: !!serviceId },
+        { enabled: !!serviceId, keepPrevious: true },
     )
     return { query, showFrom }
 }

@@ -12,7 +12,7 @@ export const bookingEn = {
         name: "Service name",
         nameExample: "First consultation",
         price: "Price in pesos",
-        priceHint: "Write 0 if it is free.",
+        priceHint: "Enter 0 if it is free.",
         free: "Free",
         duration: "Duration",
         format: "Format",
@@ -20,7 +20,7 @@ export const bookingEn = {
         delete: "Delete service",
         deleteQuestion: "Delete “{{name}}”?",
         keepsAppointments:
-            "Appointments already booked stay as they were booked.",
+            "Existing appointments keep their original price and details.",
         deleted: "Service deleted",
     },
     hours: {
@@ -40,7 +40,7 @@ export const bookingEn = {
         date: "Date to block",
         block: "Block date",
         unblock: "Unblock {{date}}",
-        past: "That date has passed.",
+
         booked_one:
             "You have {{count}} appointment that day. Blocking does not cancel it; you can do so in your calendar.",
         booked_other:
@@ -57,6 +57,7 @@ export const bookingEn = {
         free_one: "{{count}} free time",
         free_other: "{{count}} free times",
         none: "There are no free times on these days.",
+        ask: "Ask about other times",
         zone: "Times are in {{zone}}.",
         offline: "Go online to see the free times.",
     },
@@ -68,7 +69,8 @@ export const bookingEn = {
         summary: "Your appointment",
         note: "Note",
         noteHint: "Only the professional will read it.",
-        chooseFirst: "Choose a time",
+        chooseService: "Choose a service",
+        chooseTime: "Choose a time",
         confirm: "Confirm booking",
         sent: "Request sent. We will tell you when it is answered.",
         nothingToBook: "No services to book",
@@ -85,7 +87,7 @@ export const bookingEn = {
         find: "Find a professional",
         message: "Message",
         waiting:
-            "If there is no answer by its start, the request is cancelled automatically.",
+            "If it is not answered before the start time, the request is cancelled.",
         closeLater: "You can mark it completed once it starts.",
         cancelledBy: {
             you: "You cancelled it.",
@@ -129,6 +131,7 @@ export const bookingEn = {
         week: "Week",
         pending: "To do",
         today: "Today",
+        goToToday: "Go to today",
         previous: "Previous week",
         next: "Next week",
         editHours: "Edit hours and blocked dates",
@@ -137,23 +140,25 @@ export const bookingEn = {
         count_other: "{{count}} appointments",
         emptyDay: "You have no appointments on this day",
         nothingPending: "You have no appointments to answer or close",
-        entry: "Your clients' calendar",
+        entry: "Your work calendar",
         waiting_one: "{{count}} appointment to answer or close",
         waiting_other: "{{count}} appointments to answer or close",
     },
     reviews: {
         title: "Reviews",
         write: "Write a review",
-        written: "You have reviewed it",
+        written: "You reviewed this appointment.",
         stars: "Rating",
         star_one: "{{count}} star",
         star_other: "{{count}} stars",
         text: "Your experience",
-        textHint: "It is published with your name and cannot be edited.",
+        textHint:
+            "At least {{least}} characters. It is published with your name and cannot be edited.",
         publish: "Publish review",
         published: "Thank you. Your review is published.",
         none: "No reviews yet",
         rule: "Only clients who completed an appointment can review.",
         all: "See all",
+        read: "See reviews",
     },
 }

@@ -20,7 +20,7 @@ export const bookingEs = {
         delete: "Eliminar servicio",
         deleteQuestion: "¿Eliminar “{{name}}”?",
         keepsAppointments:
-            "Las citas ya agendadas se conservan tal como se pidieron.",
+            "Las citas ya agendadas conservan su precio y sus datos.",
         deleted: "Servicio eliminado",
     },
     hours: {
@@ -40,7 +40,7 @@ export const bookingEs = {
         date: "Fecha por bloquear",
         block: "Bloquear fecha",
         unblock: "Desbloquear el {{date}}",
-        past: "Esa fecha ya pasó.",
+
         booked_one:
             "Ese día tienes {{count}} cita. Bloquearlo no la cancela; puedes hacerlo en tu agenda.",
         booked_other:
@@ -57,6 +57,7 @@ export const bookingEs = {
         free_one: "{{count}} horario libre",
         free_other: "{{count}} horarios libres",
         none: "No hay horarios libres en estos días.",
+        ask: "Preguntar por otros horarios",
         zone: "Los horarios están en {{zone}}.",
         offline: "Conéctate para ver los horarios libres.",
     },
@@ -68,7 +69,8 @@ export const bookingEs = {
         summary: "Tu cita",
         note: "Nota",
         noteHint: "Solo la leerá quien te atienda.",
-        chooseFirst: "Elige un horario",
+        chooseService: "Elige un servicio",
+        chooseTime: "Elige un horario",
         confirm: "Confirmar cita",
         sent: "Solicitud enviada. Te avisaremos cuando respondan.",
         nothingToBook: "Sin servicios por agendar",
@@ -129,6 +131,7 @@ export const bookingEs = {
         week: "Semana",
         pending: "Pendientes",
         today: "Hoy",
+        goToToday: "Ir a hoy",
         previous: "Semana anterior",
         next: "Semana siguiente",
         editHours: "Editar horario y días bloqueados",
@@ -137,23 +140,25 @@ export const bookingEs = {
         count_other: "{{count}} citas",
         emptyDay: "No tienes citas este día",
         nothingPending: "No tienes citas por responder ni por cerrar",
-        entry: "Agenda de tus clientes",
+        entry: "Tu agenda profesional",
         waiting_one: "{{count}} cita por responder o cerrar",
         waiting_other: "{{count}} citas por responder o cerrar",
     },
     reviews: {
         title: "Reseñas",
         write: "Escribir reseña",
-        written: "Ya escribiste tu reseña",
+        written: "Ya escribiste tu reseña.",
         stars: "Calificación",
         star_one: "{{count}} estrella",
         star_other: "{{count}} estrellas",
         text: "Tu experiencia",
-        textHint: "Se publica con tu nombre y no se puede editar.",
+        textHint:
+            "Mínimo {{least}} caracteres. Se publica con tu nombre y no se puede editar.",
         publish: "Publicar reseña",
         published: "Gracias. Tu reseña ya está publicada.",
         none: "Aún no hay reseñas",
         rule: "Solo opinan quienes completaron una cita.",
         all: "Ver todas",
+        read: "Ver reseñas",
     },
 }

@@ -22,23 +22,21 @@ export function AppointmentsScreen(): ReactElement {
             isFixed
             isFlush
             toolbar={
-                <>
-                    {isProfessional && <CalendarEntry />}
-                    <SegmentedControl
-                        label={t("title")}
-                        options={LISTS.map((value) => ({
-                            value,
-                            label: t(value),
-                        }))}
-                        value={list}
-                        onChange={(next) => setParams({ list: next })}
-                    />
-                </>
+                <SegmentedControl
+                    label={t("title")}
+                    options={LISTS.map((value) => ({
+                        value,
+                        label: t(value),
+                    }))}
+                    value={list}
+                    onChange={(next) => setParams({ list: next })}
+                />
             }
         >
             <AppointmentCards
                 side="client"
                 list={list}
+                header={isProfessional ? <CalendarEntry /> : undefined}
                 empty={
                     <EmptyState
                         icon="calendar-blank-outline"

@@ -32,7 +32,7 @@ export function CalendarScreen(): ReactElement {
                     {!isList && (
                         <IconButton
                             icon="calendar-today-outline"
-                            label={t("today")}
+                            label={t("goToToday")}
                             onPress={() => setDate(undefined)}
                         />
                     )}

@@ -30,7 +30,8 @@ export function ServicesScreen(): ReactElement {
             )
         }
         return (
-            <Stack gap="none">
+            <Stack gap="sm">
+                {" "}
                 {availability.data?.rules.length === 0 && (
                     <InlineAlert
                         tone="warning"
@@ -44,15 +45,17 @@ export function ServicesScreen(): ReactElement {
                         }
                     />
                 )}
-                {items.map((service) => (
-                    <ServiceRow
-                        key={service.id}
-                        service={service}
-                        onPress={() =>
-                            goTo("ServiceEdit", { serviceId: service.id })
-                        }
-                    />
-                ))}
+                <Stack gap="none">
+                    {items.map((service) => (
+                        <ServiceRow
+                            key={service.id}
+                            service={service}
+                            onPress={() =>
+                                goTo("ServiceEdit", { serviceId: service.id })
+                            }
+                        />
+                    ))}
+                </Stack>
             </Stack>
         )
     }

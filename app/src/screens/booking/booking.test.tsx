@@ -1,10 +1,11 @@
 import {
+    actionEndpoint,
     appointmentApi,
     availabilityApi,
     serviceApi,
 } from "@avalado/contract/booking/endpoints"
 import { bookingErrors } from "@avalado/contract/booking/errors"
-import { fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { answer, refuse } from "../../testing/fakeApi"
 import { renderScreen } from "../../testing/renderScreen"
 
@@ -98,3 +99,42 @@ test.each([
         expect(labels.filter((label) => label !== "Back")).toEqual(expected)
     },
 )
+
+test("a double tap accepts one request, not the one that takes its place", async () => {
+    const waiting = ["Ana", "Beto"].map((clientName) => ({
+        ...nine,
+        ...terms,
+        id: clientName,
+        clientName,
+        side: "professional",
+        state: "requested",
+        hasStarted: false,
+    }))
+    answer(appointmentApi.list, () => ({
+        items: [...waiting],
+        nextCursor: null,
+    }))
+    const accept = answer(actionEndpoint("accept"), () => waiting.shift())
+    await renderScreen("Calendar", {
+        params: { view: "pending" },
+        user: { isProfessional: true },
+    })
+    const tap = () =>
+        act(async () =>
+            fireEvent.press(
+                screen.getAllByRole("button", { name: "Accept" })[0],
+            ),
+        )
+    await screen.findByText("Ana")
+    const now = jest.spyOn(Date, "now").mockReturnValue(Date.now())
+
+    await tap()
+    await waitFor(() => expect(screen.queryByText("Ana")).toBeNull())
+    await tap()
+    expect(accept).toHaveBeenCalledTimes(1)
+
+    now.mockReturnValue(Date.now() + 1000)
+    await tap()
+    expect(accept).toHaveBeenCalledTimes(2)
+    now.mockRestore()
+})

@@ -18,6 +18,19 @@ interface ActionButtonProps {
     appointment: Appointment
     action: AppointmentAction
     isCompact?: boolean
+    /** Drawn as a link, where another red button stands above it. */
+    isQuiet?: boolean
+}
+
+// An answered card leaves its list, and the next one's button slides under the finger.
+const DOUBLE_TAP_MS = 700
+let answeredAt = 0
+
+function isSecondTap(): boolean {
+    const now = Date.now()
+    if (Math.abs(now - answeredAt) < DOUBLE_TAP_MS) return true
+    answeredAt = now
+    return false
 }
 
 /** A refusal is shown as a toast, and reloads whatever shows the appointment. */
@@ -25,6 +38,7 @@ export function ActionButton({
     appointment,
     action,
     isCompact,
+    isQuiet,
 }: ActionButtonProps): ReactElement {
     const { t } = useTranslation("booking")
     const texts = useBookingTexts()
@@ -35,6 +49,7 @@ export function ActionButton({
     const isWelcome = action === "accept" || action === "complete"
 
     async function act(): Promise<void> {
+        if (isWelcome && isSecondTap()) return
         const isSure =
             isWelcome ||
             (await askToConfirm({
@@ -55,7 +70,7 @@ export function ActionButton({
     // The spinner is for the request, not for the question before it.
     const { press } = usePress(act)
     const welcome = isCompact ? "outlined" : "filled"
-    const unwelcome = isCompact ? "dangerLink" : "dangerOutlined"
+    const unwelcome = isCompact || isQuiet ? "dangerLink" : "dangerOutlined"
 
     return (
         <Button

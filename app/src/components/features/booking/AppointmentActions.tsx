@@ -40,6 +40,7 @@ export function AppointmentActions({
             appointment={appointment}
             action={action}
             isCompact={isBrief}
+            isQuiet={action === "cancel" && answers.length > 0}
         />
     )
     const buttons = (

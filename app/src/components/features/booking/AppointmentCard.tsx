@@ -11,19 +11,27 @@ import { StatusCard } from "../../common/StatusCard"
 import { AppointmentActions } from "./AppointmentActions"
 import { STATE_LOOKS } from "./stateLooks"
 
+interface AppointmentCardProps {
+    appointment: Appointment
+    /** Beneath its day's heading. */
+    isDateHidden?: boolean
+}
+
 export function AppointmentCard({
     appointment,
-}: {
-    appointment: Appointment
-}): ReactElement {
+    isDateHidden,
+}: AppointmentCardProps): ReactElement {
     const texts = useBookingTexts()
     const { id, state, serviceName, side, note } = appointment
+    const when = isDateHidden
+        ? texts.hours(appointment)
+        : capitalize(texts.when(appointment))
     return (
         <StatusCard
             {...STATE_LOOKS[state]}
             testID="appointment"
             title={otherSideOf(appointment).name}
-            subtitle={`${capitalize(texts.when(appointment))}\n${serviceName}`}
+            subtitle={`${when}\n${serviceName}`}
             status={texts.state(appointment)}
             onPress={() => goTo("Appointment", { appointmentId: id })}
         >

@@ -12,12 +12,14 @@ import { AppointmentCard } from "./AppointmentCard"
 interface AppointmentCardsProps {
     side: Side
     list: AppointmentList
+    header?: ReactElement
     empty: ReactElement
 }
 
 export function AppointmentCards({
     side,
     list,
+    header,
     empty,
 }: AppointmentCardsProps): ReactElement {
     const query = usePagedQuery(
@@ -35,6 +37,7 @@ export function AppointmentCards({
                     <AppointmentCard appointment={appointment} />
                 </View>
             )}
+            header={header}
             empty={empty}
         />
     )

@@ -9,6 +9,7 @@ import { AppText } from "../../common/AppText"
 import { IconButton } from "../../common/IconButton"
 import { QueryState } from "../../common/QueryState"
 import { Section } from "../../common/Section"
+import { Spinner } from "../../common/Spinner"
 import type { ProfileSlotProps } from "../profiles/ProfileSlot"
 import { SlotPicker } from "./SlotPicker"
 
@@ -47,12 +48,16 @@ export function AvailabilitySection({
             </AppText>
             {isOnline && (
                 <QueryState query={query} isInline>
-                    {(list) => (
-                        <SlotPicker
-                            list={list}
-                            onPick={isOwn ? undefined : book}
-                        />
-                    )}
+                    {(list) =>
+                        query.isPlaceholderData ? (
+                            <Spinner isInline />
+                        ) : (
+                            <SlotPicker
+                                list={list}
+                                onPick={isOwn ? undefined : book}
+                            />
+                        )
+                    }
                 </QueryState>
             )}
         </Section>

@@ -2,7 +2,9 @@ import type { Availability } from "@avalado/contract/booking/availability"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { useFormat } from "../../../hooks/useFormat"
+import { useLanguage } from "../../../hooks/useLanguage"
 import { capitalize } from "../../../utils/format"
+import { AppText } from "../../common/AppText"
 import { Button } from "../../common/Button"
 import { DateField } from "../../common/DateField"
 import { IconButton } from "../../common/IconButton"
@@ -10,7 +12,7 @@ import { InlineAlert } from "../../common/InlineAlert"
 import { ListRow } from "../../common/ListRow"
 import { Section } from "../../common/Section"
 import { Stack } from "../../common/Stack"
-import type { HoursForm } from "./hoursForm"
+import { type HoursForm, PAST_DATE } from "./hoursForm"
 
 interface BlockedDatesProps {
     form: HoursForm
@@ -23,6 +25,7 @@ export function BlockedDates({
 }: BlockedDatesProps): ReactElement {
     const { t } = useTranslation("booking", { keyPrefix: "hours" })
     const format = useFormat()
+    const language = useLanguage()
     const {
         value: dates,
         onChange: setDates,
@@ -31,10 +34,9 @@ export function BlockedDates({
     const newDate = form.field("newDate")
     const isPast = !!newDate.value && newDate.value < today
 
-    function warningFor(date: string): ReactElement {
+    function warningFor(date: string): string | undefined {
         const count = bookedDates.find((day) => day.date === date)?.count
-        const message = count ? t("booked", { count }) : undefined
-        return <InlineAlert tone="warning" message={message} />
+        return count ? t("booked", { count }) : undefined
     }
 
     function addDate(): void {
@@ -45,14 +47,13 @@ export function BlockedDates({
     return (
         <Section title={t("blocked")}>
             <DateField
-                value={newDate.value}
-                onChange={newDate.onChange}
+                {...newDate}
                 label={t("date")}
                 hint={t("blockedHint")}
                 min={today}
-                error={isPast ? t("past") : error}
+                error={isPast ? PAST_DATE[language] : error}
             />
-            {warningFor(newDate.value)}
+            <InlineAlert tone="warning" message={warningFor(newDate.value)} />
             <Button
                 variant="outlined"
                 isCompact
@@ -79,7 +80,11 @@ export function BlockedDates({
                             />
                         }
                     >
-                        {warningFor(date)}
+                        {!!warningFor(date) && (
+                            <AppText variant="small" color="warning">
+                                {warningFor(date)}
+                            </AppText>
+                        )}
                     </ListRow>
                 ))}
             </Stack>

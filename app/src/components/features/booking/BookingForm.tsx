@@ -1,12 +1,13 @@
 import { MOST_NOTE_LENGTH } from "@avalado/contract/booking/appointments"
 import type { Catalog } from "@avalado/contract/booking/services"
 import { professionLabel } from "@avalado/contract/profiles/professions"
-import { type ReactElement, useRef } from "react"
+import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { type ScrollView, StyleSheet, View } from "react-native"
+import { StyleSheet, View } from "react-native"
 import { SPACE } from "../../../config/theme/tokens"
 import { useBookingFlow } from "../../../hooks/booking/useBookingFlow"
 import { useLanguage } from "../../../hooks/useLanguage"
+import { useScrollTo } from "../../../hooks/useScrollTo"
 import { AppText } from "../../common/AppText"
 import { Avatar } from "../../common/Avatar"
 import { InlineAlert } from "../../common/InlineAlert"
@@ -29,16 +30,17 @@ export function BookingForm({ catalog }: { catalog: Catalog }): ReactElement {
     const { professional, items } = catalog
     const flow = useBookingFlow(items)
     const { service, slot, form } = flow
-    const scroller = useRef<ScrollView>(null)
+    const summary = useScrollTo(slot?.startAt)
+    const nextStep = service ? "chooseTime" : "chooseService"
 
     return (
         <Screen
             title={t("title")}
-            scrollRef={scroller}
+            scrollRef={summary.scroller}
             footer={
                 <FormFooter
                     form={form}
-                    label={t(slot ? "confirm" : "chooseFirst")}
+                    label={t(slot ? "confirm" : nextStep)}
                     isDisabled={!slot}
                 />
             }
@@ -82,10 +84,9 @@ export function BookingForm({ catalog }: { catalog: Catalog }): ReactElement {
             )}
             {service && slot && (
                 <Stack
-                    // Each choice brings what is being confirmed into view.
                     key={slot.startAt}
                     gap="side"
-                    onLayout={() => scroller.current?.scrollToEnd()}
+                    onLayout={summary.onLayout}
                 >
                     <Section title={t("summary")}>
                         <VisitFacts

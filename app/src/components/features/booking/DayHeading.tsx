@@ -8,7 +8,12 @@ import { Row } from "../../common/Row"
 import { Stack } from "../../common/Stack"
 import { Tag } from "../../common/Tag"
 
-export function DayHeading({ day }: { day: CalendarDay }): ReactElement {
+interface DayHeadingProps {
+    day: CalendarDay
+    today: string
+}
+
+export function DayHeading({ day, today }: DayHeadingProps): ReactElement {
     const { t } = useTranslation("booking")
     const format = useFormat()
     const hours = day.hours
@@ -16,9 +21,14 @@ export function DayHeading({ day }: { day: CalendarDay }): ReactElement {
         .join(", ")
     return (
         <Stack gap="xs">
-            <AppText variant="heading">
-                {capitalize(format.date(day.date, "weekdayLong"))}
-            </AppText>
+            <Row wrap>
+                <AppText variant="heading">
+                    {capitalize(format.date(day.date, "weekdayLong"))}
+                </AppText>
+                {day.date === today && (
+                    <Tag tone="accent" label={t("calendar.today")} />
+                )}
+            </Row>
             {day.isBlocked ? (
                 <Row>
                     <Tag

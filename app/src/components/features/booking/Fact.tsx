@@ -1,4 +1,5 @@
 import type { ReactElement } from "react"
+import { useIsCramped } from "../../../hooks/useTextRoom"
 import { AppText } from "../../common/AppText"
 import { Icon, type IconName } from "../../common/Icon"
 import { Row } from "../../common/Row"
@@ -13,7 +14,7 @@ interface FactProps {
 export function Fact({ icon, text, detail }: FactProps): ReactElement {
     return (
         <Row gap="ms" align="flex-start">
-            <Icon name={icon} color="accent" />
+            {!useIsCramped() && <Icon name={icon} color="accent" />}
             <Stack grow gap="none">
                 <AppText weight="medium">{text}</AppText>
                 {!!detail && (

@@ -1,7 +1,4 @@
-import {
-    type Availability,
-    availabilityInput,
-} from "@avalado/contract/booking/availability"
+import type { Availability } from "@avalado/contract/booking/availability"
 import {
     datesBetween,
     mondayOf,
@@ -22,6 +19,7 @@ import { Screen } from "../../common/Screen"
 import { Section } from "../../common/Section"
 import { BlockedDates } from "./BlockedDates"
 import { FormFooter } from "./FormFooter"
+import { hoursInput } from "./hoursForm"
 import { WeekdayHours } from "./WeekdayHours"
 
 export function HoursEditor({
@@ -37,16 +35,12 @@ export function HoursEditor({
         invalidates: [availabilityApi.read, ...APPOINTMENT_READS],
     })
     const form = useScreenForm({
-        schema: availabilityInput,
+        schema: hoursInput(availability.today),
         defaults: {
             rules: availability.rules,
             blockedDates: availability.blockedDates,
             newDate: "",
         },
-        toInput: ({ rules, blockedDates, newDate }) => ({
-            rules,
-            blockedDates: newDate ? [...blockedDates, newDate] : blockedDates,
-        }),
         async onSubmit(body) {
             await save.run({ body })
             showToast(t("saved"))

@@ -24,6 +24,10 @@ export function RangeStepper({
     forward,
 }: RangeStepperProps): ReactElement {
     const format = useFormat()
+    // A line may break only between the two dates.
+    const ends = [format.date(from, "dayMonth"), format.date(to)].map((text) =>
+        text.replaceAll(" ", "\u00a0"),
+    )
     return (
         <Row justify="space-between">
             <IconButton
@@ -32,7 +36,7 @@ export function RangeStepper({
                 {...back}
             />
             <AppText variant="strong" align="center" aria-live="polite">
-                {`${format.date(from, "dayMonth")} – ${format.date(to)}`}
+                {ends.join("\u00a0– ")}
             </AppText>
             <IconButton
                 icon="chevron-right"

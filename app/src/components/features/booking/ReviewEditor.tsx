@@ -1,6 +1,5 @@
 import type { Appointment } from "@avalado/contract/booking/appointments"
 import { reviewApi } from "@avalado/contract/reviews/endpoints"
-import { reviewRefusalOf } from "@avalado/contract/reviews/rules"
 import { REVIEW_LENGTH, reviewInput } from "@avalado/contract/reviews/schemas"
 import { searchProfessionals } from "@avalado/contract/search/endpoints"
 import type { ReactElement } from "react"
@@ -8,7 +7,6 @@ import { useTranslation } from "react-i18next"
 import { APPOINTMENT_READS } from "../../../hooks/booking/appointmentReads"
 import { useBookingTexts } from "../../../hooks/booking/useBookingTexts"
 import { useApiMutation } from "../../../hooks/useApiMutation"
-import { useLanguage } from "../../../hooks/useLanguage"
 import { useScreenForm } from "../../../hooks/useScreenForm"
 import { goBack } from "../../../navigation/navigate"
 import { showToast } from "../../../store/overlayStore"
@@ -25,7 +23,7 @@ export function ReviewEditor({
     appointment: Appointment
 }): ReactElement {
     const { t } = useTranslation("booking", { keyPrefix: "reviews" })
-    const language = useLanguage()
+
     const texts = useBookingTexts()
     const write = useApiMutation(reviewApi.write, {
         invalidates: [
@@ -43,18 +41,11 @@ export function ReviewEditor({
             goBack()
         },
     })
-    const refusal = form.isSubmitting ? undefined : reviewRefusalOf(appointment)
 
     return (
         <Screen
             title={t("write")}
-            footer={
-                <FormFooter
-                    form={{ ...form, error: refusal?.[language] ?? form.error }}
-                    label={t("publish")}
-                    isDisabled={!!refusal}
-                />
-            }
+            footer={<FormFooter form={form} label={t("publish")} />}
         >
             <Stack gap="xs">
                 <AppText variant="heading">
@@ -68,7 +59,7 @@ export function ReviewEditor({
             <TextField
                 {...form.field("text")}
                 label={t("text")}
-                hint={t("textHint")}
+                hint={t("textHint", { least: REVIEW_LENGTH.least })}
                 limit={REVIEW_LENGTH.most}
                 multiline
             />

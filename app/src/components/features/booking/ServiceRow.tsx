@@ -1,6 +1,7 @@
 import type { Service, ServiceFormat } from "@avalado/contract/booking/services"
 import type { ReactElement } from "react"
 import { useBookingTexts } from "../../../hooks/booking/useBookingTexts"
+import { useIsCramped } from "../../../hooks/useTextRoom"
 import { AppText } from "../../common/AppText"
 import { Icon, type IconName } from "../../common/Icon"
 import { ListRow } from "../../common/ListRow"
@@ -26,25 +27,29 @@ export function ServiceRow({
     const texts = useBookingTexts()
     const isChoice = isSelected !== undefined
     const dot = isSelected ? "radiobox-marked" : "radiobox-blank"
+    const isCramped = useIsCramped()
+    const price = (
+        <AppText variant="strong">{texts.price(service.priceMxn)}</AppText>
+    )
     return (
         <ListRow
             title={service.name}
             subtitle={texts.terms(service)}
             leading={
-                <Icon
-                    name={isChoice ? dot : FORMAT_ICONS[service.format]}
-                    color="accent"
-                />
+                (isChoice || !isCramped) && (
+                    <Icon
+                        name={isChoice ? dot : FORMAT_ICONS[service.format]}
+                        color="accent"
+                    />
+                )
             }
-            trailing={
-                <AppText variant="strong">
-                    {texts.price(service.priceMxn)}
-                </AppText>
-            }
+            trailing={!isCramped && price}
             role={isChoice ? "radio" : "button"}
             isSelected={isSelected}
             isInset={isChoice}
             onPress={onPress}
-        />
+        >
+            {isCramped && price}
+        </ListRow>
     )
 }

@@ -17,20 +17,21 @@ interface SlotPickerProps {
     value?: Slot
     /** Without it the times are only shown. */
     onPick?: (slot: Slot) => void
-    /** Makes the times a choice to keep, not links. */
-    isChoice?: boolean
+    /** Makes the times a choice to keep, not links. Called when its day is left. */
+    onUnpick?: () => void
 }
 
 export function SlotPicker({
     list,
     value,
     onPick,
-    isChoice,
+    onUnpick,
 }: SlotPickerProps): ReactElement {
     const { t } = useTranslation("booking", { keyPrefix: "slots" })
     const format = useFormat()
     const texts = useBookingTexts()
     const [tapped, setTapped] = useState<string>()
+    const isChoice = !!onUnpick
     const slotsOn = (date?: string): Slot[] =>
         list.items.filter((slot) => slot.localDate === date)
     const date = [tapped, value?.localDate, list.items[0]?.localDate].find(
@@ -50,7 +51,10 @@ export function SlotPicker({
                 })}
                 today={list.today}
                 value={date}
-                onChange={setTapped}
+                onChange={(day) => {
+                    setTapped(day)
+                    if (value && day !== value.localDate) onUnpick?.()
+                }}
             />
             <AppText variant="label">
                 {capitalize(format.date(date, "weekdayLong"))}
@@ -64,7 +68,11 @@ export function SlotPicker({
                     <TimePill
                         key={slot.startAt}
                         time={slot.localTime}
-                        isSelected={isChoice && slot.startAt === value?.startAt}
+                        isSelected={
+                            isChoice
+                                ? slot.startAt === value?.startAt
+                                : undefined
+                        }
                         onPress={
                             onPick &&
                             (() => {

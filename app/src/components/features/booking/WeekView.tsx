@@ -40,7 +40,7 @@ export function WeekView({ week }: { week: CalendarWeek }): ReactElement {
         <>
             {week.days.map((day) => (
                 <Stack key={day.date} gap="none">
-                    <DayHeading day={day} />
+                    <DayHeading day={day} today={week.today} />
                     {day.appointments.map(renderRow)}
                 </Stack>
             ))}

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next"
 import { StyleSheet } from "react-native"
 import { SPACE, TYPE } from "../../../config/theme/tokens"
 import { useFormat } from "../../../hooks/useFormat"
+import { useIsCramped } from "../../../hooks/useTextRoom"
 import { capitalize } from "../../../utils/format"
 import { AppText } from "../../common/AppText"
 import { Divider } from "../../common/Divider"
@@ -29,6 +30,7 @@ export function WeekdayHours({ form, date }: WeekdayHoursProps): ReactElement {
     const { t } = useTranslation("booking", { keyPrefix: "hours" })
     const name = useFormat().date(date, "weekday")
     const weekday = weekdayOf(date)
+    const isCramped = useIsCramped()
     const { value: rules, onChange: setRules } = form.field("rules")
     const indexes = rules.flatMap((rule, index) =>
         rule.weekday === weekday ? [index] : [],
@@ -38,25 +40,33 @@ export function WeekdayHours({ form, date }: WeekdayHoursProps): ReactElement {
         const names = { day: name, number: position + 1 }
         return (
             <Row key={position} align="flex-start">
-                {EDGES.map(([edge, label]) => {
-                    const field = form.field(`rules.${index}.${edge}`)
-                    return (
-                        <Stack key={edge} style={styles.half}>
-                            <TextField
-                                {...field}
-                                label={t(label)}
-                                aria-label={capitalize(t(`${label}Of`, names))}
-                                inputMode="decimal"
-                                selectTextOnFocus
-                                onBlur={() =>
-                                    field.onChange(
-                                        readTime(field.value) ?? field.value,
-                                    )
-                                }
-                            />
-                        </Stack>
-                    )
-                })}
+                <Row grow wrap align="flex-start">
+                    {EDGES.map(([edge, label]) => {
+                        const field = form.field(`rules.${index}.${edge}`)
+                        return (
+                            <Stack
+                                key={edge}
+                                style={isCramped ? styles.whole : styles.half}
+                            >
+                                <TextField
+                                    {...field}
+                                    label={t(label)}
+                                    aria-label={capitalize(
+                                        t(`${label}Of`, names),
+                                    )}
+                                    inputMode="decimal"
+                                    selectTextOnFocus
+                                    onBlur={() =>
+                                        field.onChange(
+                                            readTime(field.value) ??
+                                                field.value,
+                                        )
+                                    }
+                                />
+                            </Stack>
+                        )
+                    })}
+                </Row>
                 <IconButton
                     icon="close"
                     color="muted"
@@ -98,6 +108,7 @@ export function WeekdayHours({ form, date }: WeekdayHoursProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+    whole: { width: "100%" },
     half: { flex: 1, minWidth: 0 },
     besideField: { marginTop: TYPE.label.lineHeight + SPACE.sm },
 })

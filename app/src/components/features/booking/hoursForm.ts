@@ -1,8 +1,12 @@
 import {
     type AvailabilityRule,
+    availabilityInput,
+    type AvailabilityInput,
     readTime,
 } from "@avalado/contract/booking/availability"
 import { toMinutes, toTime } from "@avalado/contract/booking/dates"
+import { refuse } from "@avalado/contract/core/issues"
+import * as z from "zod"
 import type { CheckedForm } from "../../../hooks/useCheckedForm"
 
 export interface HoursValues {
@@ -13,6 +17,26 @@ export interface HoursValues {
 }
 
 export type HoursForm = CheckedForm<HoursValues>
+
+export const PAST_DATE = {
+    es: "Esa fecha ya pasó.",
+    en: "That date has passed.",
+}
+
+/** The route's schema, which would drop a past date without a word. */
+export function hoursInput(today: string): z.ZodType<AvailabilityInput> {
+    const newDate = z
+        .string()
+        .transform((date, context) =>
+            date && date < today ? refuse(context, PAST_DATE) : date,
+        )
+    return availabilityInput
+        .extend({ newDate })
+        .transform(({ rules, blockedDates = [], newDate }) => ({
+            rules,
+            blockedDates: newDate ? [...blockedDates, newDate] : blockedDates,
+        }))
+}
 
 const MORNING = { start: "09:00", end: "14:00" }
 const [BREAK_MIN, WINDOW_MIN, DAY_MIN] = [120, 180, 24 * 60]
