@@ -1,7 +1,8 @@
 import type { Page } from "@playwright/test"
 import { sendMessage } from "../../server/src/chat/send"
-import { uploadImage } from "../../server/src/testing/media"
+import { makeImage, uploadImage } from "../../server/src/testing/media"
 import { createClient } from "../../server/src/testing/people"
+import { chooseFile } from "../support/controls"
 import type { Stop, TourTools } from "../support/tour"
 
 const newcomer = ({ server }: TourTools) => createClient(server)
@@ -29,9 +30,27 @@ async function write(page: Page, text: string) {
 
 export const stops: Stop[] = [
     { name: "list", as: "client", path: "chats" },
-    { name: "notifications", as: "professional", path: "notifications" },
+    {
+        name: "notifications",
+        as: "professional",
+        path: "notifications",
+        isInDocs: true,
+    },
     { name: "thread", as: "client", path: withProfessional, isInDocs: true },
     { name: "no chats", as: newcomer, path: "chats" },
+    {
+        name: "first message",
+        as: newcomer,
+        path: withProfessional,
+        act: async (page) =>
+            chooseFile(
+                page,
+                /Adjuntar|Attach/,
+                "receta.jpg",
+                "image/jpeg",
+                await makeImage(),
+            ),
+    },
     {
         name: "offline thread",
         as: newcomer,
@@ -48,7 +67,7 @@ export const stops: Stop[] = [
         async act(page) {
             await page.getByRole("button", { name: /María/ }).click()
             await page
-                .getByRole("button", { name: /Ver la foto|See the photo/ })
+                .getByRole("button", { name: /Ver la foto|View photo/ })
                 .click()
         },
     },

@@ -18,6 +18,7 @@ export const chat = defineTexts({
                 "Solo ustedes dos pueden ver esta conversación en la app.",
             unavailable: "Esta conversación ya no está disponible.",
             offline: "Sin conexión. Tus mensajes se enviarán al reconectar.",
+            reconnecting: "Conectando… Tus mensajes se enviarán solos.",
             openProfile: "Ver el perfil de {{name}}",
             today: "Hoy",
             yesterday: "Ayer",
@@ -37,10 +38,12 @@ export const chat = defineTexts({
             send: "Enviar",
             attach: "Adjuntar una foto",
             detach: "Quitar la foto",
+            leaveQuestion: "¿Salir sin enviar la foto?",
+            stay: "Seguir aquí",
             uploading: "Subiendo la foto",
             attached: "Foto lista para enviar",
             photoOffline:
-                "Las fotos necesitan conexión. Quítala para enviar solo el texto.",
+                "Necesitas conexión para enviar la foto. Quítala para enviar solo el texto.",
             tooLong:
                 "El máximo es {{most}} caracteres. Quita {{extra}} o divide el mensaje.",
             queueFull:
@@ -66,7 +69,7 @@ export const chat = defineTexts({
             title: "Chats",
             empty: "You have no conversations yet",
             emptyDetail:
-                "Write to a professional from their profile or from an appointment.",
+                "Message a professional from their profile or from an appointment.",
             search: "Find professionals",
             yours: "You: {{text}}",
         },
@@ -77,13 +80,13 @@ export const chat = defineTexts({
             emptyDetail:
                 "Only the two of you can see this conversation in the app.",
             unavailable: "This conversation is no longer available.",
-            offline:
-                "You are offline. Your messages will be sent when you reconnect.",
-            openProfile: "See the profile of {{name}}",
+            offline: "You are offline. Messages will send when you reconnect.",
+            reconnecting: "Connecting… Your messages will send automatically.",
+            openProfile: "View {{name}}'s profile",
             today: "Today",
             yesterday: "Yesterday",
             image: "Photo",
-            openImage: "See the photo",
+            openImage: "View photo",
         },
         state: {
             queued: "Queued",
@@ -98,10 +101,12 @@ export const chat = defineTexts({
             send: "Send",
             attach: "Attach a photo",
             detach: "Remove the photo",
+            leaveQuestion: "Leave without sending the photo?",
+            stay: "Stay",
             uploading: "Uploading the photo",
             attached: "Photo ready to send",
             photoOffline:
-                "Photos need a connection. Remove it to send the text alone.",
+                "The photo needs a connection. Remove it to send only the text.",
             tooLong:
                 "The limit is {{most}} characters. Remove {{extra}} or split the message.",
             queueFull:
@@ -111,7 +116,7 @@ export const chat = defineTexts({
             title: "Notifications",
             empty: "You have no notifications",
             emptyDetail:
-                "News of your appointments, messages and verification will show here.",
+                "Updates on your appointments, messages and verification appear here.",
             readAll: "Mark all as read",
             unread: "Unread",
         },

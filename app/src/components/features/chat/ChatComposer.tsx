@@ -2,8 +2,10 @@ import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { StyleSheet } from "react-native"
 import { SPACE } from "../../../config/theme/tokens"
-import { useComposer } from "../../../hooks/chat/useComposer"
+import { useChatComposer } from "../../../hooks/chat/useChatComposer"
+import { useIsConnected } from "../../../hooks/chat/useIsConnected"
 import { useIsOnline } from "../../../hooks/useIsOnline"
+import { useChatQueueStore } from "../../../store/chatQueueStore"
 import { Button } from "../../common/Button"
 import { IconButton } from "../../common/IconButton"
 import { InlineAlert } from "../../common/InlineAlert"
@@ -15,14 +17,25 @@ import { MessageField } from "./MessageField"
 
 export function ChatComposer({ peerId }: { peerId: string }): ReactElement {
     const { t } = useTranslation(["chat", "common"])
-    const composer = useComposer(peerId)
+    const composer = useChatComposer(peerId)
     const isOnline = useIsOnline()
+    const isWaiting = useChatQueueStore(({ queue }) =>
+        queue.some(({ toUserId, refusal }) => toUserId === peerId && !refusal),
+    )
+    const isCutOff = !useIsConnected() && isOnline && isWaiting
     const { photo, progress } = composer
     // Not awaited: a text is queued at once, and an upload shows its own progress.
     const send = (): void => void composer.send()
 
     return (
         <>
+            {isCutOff && (
+                <InlineAlert
+                    tone="warning"
+                    icon="cloud-off-outline"
+                    message={t("thread.reconnecting")}
+                />
+            )}
             <PickerNotice problem={composer.pickProblem} />
             <InlineAlert tone="danger" message={composer.complaint} />
             <InlineAlert

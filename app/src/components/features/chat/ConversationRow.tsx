@@ -3,6 +3,7 @@ import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { useFormat } from "../../../hooks/useFormat"
+import { useIsCramped } from "../../../hooks/useTextRoom"
 import { goTo } from "../../../navigation/navigate"
 import { useChatQueueStore } from "../../../store/chatQueueStore"
 import { AppText } from "../../common/AppText"
@@ -30,6 +31,7 @@ export function ConversationRow({
     const last = unsent.at(-1) ?? conversation?.lastMessage
     const text = last?.text?.replace(/\s+/g, " ") || t("thread.image")
     const isTheirs = last && "senderId" in last && last.senderId === peerId
+    const isCramped = useIsCramped()
     const total = conversation?.unreadCount ?? 0
 
     function renderWhen(): ReactElement {
@@ -53,7 +55,7 @@ export function ConversationRow({
             onPress={() => goTo("ChatThread", { userId: peerId })}
             trailing={
                 <Stack gap="xs" align="flex-end">
-                    {renderWhen()}
+                    {!isCramped && renderWhen()}{" "}
                     {total > 0 && (
                         <View
                             role="img"
@@ -64,6 +66,8 @@ export function ConversationRow({
                     )}
                 </Stack>
             }
-        />
+        >
+            {isCramped && renderWhen()}
+        </ListRow>
     )
 }

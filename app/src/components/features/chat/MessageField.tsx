@@ -8,6 +8,7 @@ import {
     View,
 } from "react-native"
 import { SIZE } from "../../../config/theme/tokens"
+import { useIsCramped } from "../../../hooks/useTextRoom"
 import { useTheme } from "../../../hooks/useTheme"
 import { useFieldStyles } from "../../common/fieldStyles"
 
@@ -28,6 +29,7 @@ export function MessageField({
     const { t } = useTranslation("chat")
     const { colors, isDark } = useTheme()
     const field = useFieldStyles()
+    const isCramped = useIsCramped()
     const [isFocused, setIsFocused] = useState(false)
 
     /** In a browser Enter sends, and Shift+Enter breaks the line. */
@@ -44,7 +46,9 @@ export function MessageField({
             <TextInput
                 multiline
                 aria-label={t("composer.label")}
-                placeholder={t("composer.placeholder")}
+                placeholder={t(
+                    isCramped ? "composer.label" : "composer.placeholder",
+                )}
                 placeholderTextColor={colors.muted}
                 keyboardAppearance={isDark ? "dark" : "light"}
                 maxFontSizeMultiplier={2}

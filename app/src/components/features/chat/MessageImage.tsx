@@ -1,3 +1,4 @@
+import { chatApi } from "@avalado/contract/chat/endpoints"
 import { thumbnailOf } from "@avalado/contract/media/urls"
 import { Image, type ImageSource } from "expo-image"
 import { type ReactElement, useState } from "react"
@@ -6,6 +7,7 @@ import { StyleSheet, useWindowDimensions } from "react-native"
 import { RADIUS, SPACE } from "../../../config/theme/tokens"
 import { createStyles } from "../../../hooks/useTheme"
 import { serverUrl } from "../../../services/api/http"
+import { invalidate } from "../../../services/api/queryClient"
 import { Icon } from "../../common/Icon"
 import { Sheet } from "../../common/Sheet"
 import { Touchable } from "../../common/Touchable"
@@ -29,6 +31,8 @@ export function MessageImage({
     const picture = {
         cachePolicy: "memory",
         accessibilityLabel: t("thread.image"),
+        // A signature expires, and reading the thread again brings a new one.
+        onError: () => void invalidate(chatApi.threadMessages),
     } as const
     return (
         <>
@@ -57,6 +61,8 @@ export function MessageImage({
                     <Image
                         {...picture}
                         source={sourceOf(signedUrl)}
+                        placeholder={sourceOf(thumbnailOf(signedUrl))}
+                        placeholderContentFit="contain"
                         contentFit="contain"
                         style={large}
                     />

@@ -10,6 +10,7 @@ import { type Tone, TONE_INKS } from "../../../config/theme/palettes"
 import { RADIUS, SIZE, SPACE } from "../../../config/theme/tokens"
 import { useFormat } from "../../../hooks/useFormat"
 import { useLanguage } from "../../../hooks/useLanguage"
+import { useIsCramped } from "../../../hooks/useTextRoom"
 import { useTheme } from "../../../hooks/useTheme"
 import { openNotice } from "../../../services/push/openNotice"
 import { AppText } from "../../common/AppText"
@@ -33,6 +34,7 @@ export function NoticeRow({ notice }: { notice: Notice }): ReactElement {
     const format = useFormat()
     const { title, body } = describeNotice(notice, useLanguage())
     const [icon, tone] = LOOKS[notice.kind]
+    const isCramped = useIsCramped()
     const wash = { backgroundColor: useTheme().washes[tone] }
     return (
         <ListRow
@@ -40,9 +42,11 @@ export function NoticeRow({ notice }: { notice: Notice }): ReactElement {
             subtitle={body}
             onPress={() => openNotice(notice)}
             leading={
-                <View style={[styles.disc, wash]}>
-                    <Icon name={icon} size={22} color={TONE_INKS[tone]} />
-                </View>
+                !isCramped && (
+                    <View style={[styles.disc, wash]}>
+                        <Icon name={icon} size={22} color={TONE_INKS[tone]} />
+                    </View>
+                )
             }
             trailing={
                 <View style={styles.mark}>

@@ -1,6 +1,6 @@
 import { MESSAGE_LENGTH } from "@avalado/contract/chat/schemas"
 import { tidyParagraph } from "@avalado/contract/core/text"
-import { useRef, useState } from "react"
+import { useEffect, useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { describeError } from "../../services/api/ApiError"
 import type { PickedFile } from "../../services/media/PickedFile"
@@ -15,10 +15,12 @@ import {
     queueMessage,
     useChatQueueStore,
 } from "../../store/chatQueueStore"
+import { askToConfirm } from "../../store/overlayStore"
 import { type PickProblem, usePicker } from "../media/usePicker"
+import { useLeaveQuestion } from "../useLeaveQuestion"
 import { useAskForNotifications } from "./useAskForNotifications"
 
-export interface Composer {
+export interface ChatComposing {
     draft: string
     setDraft(text: string): void
     photo: PickedFile | null
@@ -34,8 +36,8 @@ export interface Composer {
     send(): Promise<void>
 }
 
-export function useComposer(peerId: string): Composer {
-    const { t } = useTranslation("chat")
+export function useChatComposer(peerId: string): ChatComposing {
+    const { t } = useTranslation(["chat", "common"])
     const draft = useChatDraftStore(({ drafts }) => drafts[peerId] ?? "")
     const isQueueFull = useChatQueueStore(
         ({ queue }) => queue.length >= MOST_QUEUED,
@@ -47,6 +49,17 @@ export function useComposer(peerId: string): Composer {
     const picker = usePicker()
     const askForNotifications = useAskForNotifications()
 
+    // Also at sign-out, so that the photo never joins the next account's queue.
+    useEffect(() => () => transfer.current?.abort(), [])
+    useLeaveQuestion(!!photo, () =>
+        askToConfirm({
+            title: t("composer.leaveQuestion"),
+            confirmLabel: t("common:discard.confirm"),
+            cancelLabel: t("composer.stay"),
+            isDestructive: true,
+        }),
+    )
+
     const { length } = [...tidyParagraph(draft)]
     const extra = length - MESSAGE_LENGTH
     let complaint = isQueueFull ? t("composer.queueFull") : null
@@ -54,16 +67,19 @@ export function useComposer(peerId: string): Composer {
         complaint = t("composer.tooLong", { most: MESSAGE_LENGTH, extra })
     const canSend = (length > 0 || !!photo) && !complaint && progress === null
 
-    function queue(mediaUrl?: string): void {
-        // From the store, so that a second tap in the same instant finds it empty.
-        const text = tidyParagraph(readChatDraft(peerId))
+    /** What was typed after `typed`, during an upload, stays in the field. */
+    function queue(typed: string, mediaUrl?: string): void {
+        const text = tidyParagraph(typed)
         if (!text && !mediaUrl) return
         queueMessage({ toUserId: peerId, text: text || undefined, mediaUrl })
-        setChatDraft(peerId, "")
+        setChatDraft(
+            peerId,
+            readChatDraft(peerId).replace(typed, "").trimStart(),
+        )
         askForNotifications()
     }
 
-    async function sendPhoto(file: PickedFile): Promise<void> {
+    async function sendPhoto(file: PickedFile, typed: string): Promise<void> {
         if (transfer.current) return
         const { signal } = (transfer.current = new AbortController())
         setUploadError(null)
@@ -73,7 +89,7 @@ export function useComposer(peerId: string): Composer {
                 onProgress: setProgress,
                 signal,
             })
-            queue(url)
+            queue(typed, url)
             setPhoto(null)
         } catch (error) {
             if (!signal.aborted) setUploadError(describeError(error))
@@ -106,8 +122,10 @@ export function useComposer(peerId: string): Composer {
         async send() {
             if (!canSend) return
             picker.clearProblem()
-            if (photo) await sendPhoto(photo)
-            else queue()
+            // From the store, so that a second tap in the same instant finds it empty.
+            const typed = readChatDraft(peerId)
+            if (photo) await sendPhoto(photo, typed)
+            else queue(typed)
         },
     }
 }
