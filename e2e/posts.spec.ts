@@ -1,8 +1,14 @@
-import type { Page } from "@playwright/test"
 import { writePdf } from "../server/src/demo/content/pdf"
-import { DAY_MS } from "../server/src/platform/clock"
 import { makeImage } from "../server/src/testing/media"
-import { idsIn, publish, publishImage } from "../server/src/testing/posts"
+import { idsIn, publish } from "../server/src/testing/posts"
+import { compose, recordVideo } from "./support/composer"
+import {
+    button,
+    chooseFile,
+    holdRequest,
+    loseReply,
+    shown,
+} from "./support/controls"
 import {
     createClient,
     createProfessional,
@@ -10,89 +16,6 @@ import {
     ok,
     test,
 } from "./support/fixtures"
-
-const button = (page: Page, name: string | RegExp) =>
-    page.getByRole("button", { name, exact: true })
-const shown = (page: Page, text: string | RegExp) =>
-    page.getByText(text).filter({ visible: true })
-
-async function choose(
-    page: Page,
-    label: string,
-    name: string,
-    mimeType: string,
-    buffer: Buffer,
-) {
-    const choosing = page.waitForEvent("filechooser")
-    await button(page, label).click()
-    await (await choosing).setFiles({ name, mimeType, buffer })
-}
-
-async function compose(page: Page, surface: "post" | "story", type: string) {
-    await button(page, "Create").click()
-    await button(page, `New ${surface}`).click()
-    await page.getByRole("radio", { name: type }).click()
-}
-
-/** About a second of real video, from the browser's own encoder. */
-async function recordVideo(page: Page, mimeType: string) {
-    const bytes = await page.evaluate(async (mimeType) => {
-        const canvas = document.createElement("canvas")
-        const pen = canvas.getContext("2d")!
-        const recorder = new MediaRecorder(canvas.captureStream(), { mimeType })
-        const recorded = new Promise<BlobEvent>(
-            (done) => (recorder.ondataavailable = done),
-        )
-        recorder.start()
-        for (let frame = 0; frame < 20; frame++) {
-            pen.fillStyle = `hsl(${frame * 18} 60% 50%)`
-            pen.fillRect(0, 0, canvas.width, canvas.height)
-            await new Promise((done) => setTimeout(done, 50))
-        }
-        recorder.stop()
-        return [...new Uint8Array(await (await recorded).data.arrayBuffer())]
-    }, mimeType)
-    return Buffer.from(bytes)
-}
-
-test("Acceptance 7: a story is visible to followers, and 24 hours later it is gone", async ({
-    server,
-    open,
-    openAnother,
-}) => {
-    const author = await createProfessional(server, {
-        displayName: "Irene Campos",
-    })
-    const follower = await openAnother(
-        await createClient(server),
-        `pro/${author.id}`,
-    )
-    await button(follower, "Follow").click()
-    await expect(button(follower, /^Following/)).toBeVisible()
-
-    const page = await open(author, "home")
-    await compose(page, "story", "Text card")
-    await page.getByRole("textbox", { name: "Text" }).fill("Open on Saturday")
-    await button(page, "Publish").click()
-    await expect(button(page, "Stories by Irene Campos")).toBeVisible()
-
-    await follower.goto(`${server.url}/app/home`)
-    await button(follower, "New stories by Irene Campos").click()
-    await expect(shown(follower, "Open on Saturday")).toBeVisible()
-    await button(follower, "Close").click()
-    await expect(button(follower, "Stories by Irene Campos")).toBeVisible()
-
-    server.clock.advance(DAY_MS)
-    await follower.goto(`${server.url}/app/stories/${author.id}`)
-    await expect(
-        shown(follower, "This story is no longer available."),
-    ).toBeVisible()
-    await button(follower, "Back").click()
-    await expect(
-        shown(follower, "Follow professionals to see their posts"),
-    ).toBeVisible()
-    await expect(button(follower, /tories by/)).toHaveCount(0)
-})
 
 test("all four types are published and viewed, and the author deletes one", async ({
     server,
@@ -109,7 +32,7 @@ test("all four types are published and viewed, and the author deletes one", asyn
     }
 
     await compose(page, "post", "Image")
-    await choose(
+    await chooseFile(
         page,
         "Choose image",
         "room.jpg",
@@ -129,7 +52,7 @@ test("all four types are published and viewed, and the author deletes one", asyn
     )
 
     await compose(page, "post", "Video")
-    await choose(
+    await chooseFile(
         page,
         "Choose video",
         "tour.mp4",
@@ -148,7 +71,7 @@ test("all four types are published and viewed, and the author deletes one", asyn
 
     const pdf = writePdf("Guide", ["First line"])
     await compose(page, "post", "PDF")
-    await choose(page, "Choose PDF", "guide.pdf", "application/pdf", pdf)
+    await chooseFile(page, "Choose PDF", "guide.pdf", "application/pdf", pdf)
     await expect(shown(page, "guide.pdf")).toBeVisible()
     await publishAndOpen("A guide")
     const framed = await page.getByTitle("PDF document").getAttribute("src")
@@ -159,6 +82,10 @@ test("all four types are published and viewed, and the author deletes one", asyn
     await page.getByRole("textbox", { name: "Text" }).fill("<b>Breathe</b>")
     await publishAndOpen("A thought")
     await expect(shown(page, "<b>Breathe</b>")).toBeVisible()
+    await loseReply(page, /\/posts\/[^/]+$/)
+    await button(page, "Delete post").click()
+    await button(page, "Delete").click()
+    await expect(shown(page, /could not connect/)).toBeVisible()
     await button(page, "Delete post").click()
     await button(page, "Delete").click()
     await expect(button(page, /A guide/)).toBeVisible()
@@ -172,7 +99,7 @@ test("a failed upload keeps the draft across a restart, and a lost reply publish
 }) => {
     const author = await createProfessional(server)
     const page = await open(author, "compose/feed")
-    await choose(
+    await chooseFile(
         page,
         "Choose image",
         "huge.jpg",
@@ -180,7 +107,7 @@ test("a failed upload keeps the draft across a restart, and a lost reply publish
         Buffer.concat([await makeImage()], 11_000_000),
     )
     await expect(shown(page, /over 10 MB/)).toBeVisible()
-    await choose(
+    await chooseFile(
         page,
         "Choose image",
         "room.jpg",
@@ -210,11 +137,7 @@ test("a failed upload keeps the draft across a restart, and a lost reply publish
     await page.goto(`${server.url}/app/home`)
     await button(page, "Open the draft").click()
     await expect(shown(page, "room.jpg")).toBeVisible()
-    await page.route(
-        "**/posts",
-        (route) => route.fetch().then(() => route.abort()),
-        { times: 1 },
-    )
+    await loseReply(page, "**/posts")
     await button(page, "Retry").click()
     await expect(shown(page, /could not connect/)).toBeVisible()
     await page.reload()
@@ -223,44 +146,6 @@ test("a failed upload keeps the draft across a restart, and a lost reply publish
     await expect(page.getByRole("article")).toContainText("Second try")
     expect(await idsIn(author, "/feed")).toHaveLength(1)
     await expect(button(page, "Open the draft")).toHaveCount(0)
-})
-
-test("stories go on by button, swipe or tap, and when a video ends", async ({
-    server,
-    open,
-}) => {
-    const author = await createProfessional(server)
-    await publish(author, { surface: "story", text: "First" })
-    await publishImage(author, { surface: "story", caption: "Second" })
-    const page = await open(author, "home")
-    await compose(page, "story", "Video")
-    await choose(
-        page,
-        "Choose video",
-        "hi.webm",
-        "video/webm",
-        await recordVideo(page, "video/webm"),
-    )
-    await expect(shown(page, "hi.webm")).toBeVisible()
-    await button(page, "Publish").click()
-    await expect(shown(page, "Story published")).toBeVisible()
-
-    await button(page, /^Stories by/).click()
-    await button(page, "Pause").click()
-    await expect(shown(page, "First")).toBeInViewport()
-    await page.mouse.move(340, 400)
-    await page.mouse.down()
-    await page.mouse.move(40, 400, { steps: 10 })
-    await page.mouse.up()
-    await expect(page.getByRole("img", { name: "Story 2 of 3" })).toBeVisible()
-    await button(page, "Previous story").click()
-    await expect(shown(page, "First")).toBeInViewport()
-    await page.mouse.click(300, 400)
-    await expect(shown(page, "Second")).toBeVisible()
-    await button(page, "Next story").click()
-    await expect(page.locator("video")).toBeInViewport()
-    await button(page, "Resume").click()
-    await expect(page).toHaveURL(/home$/)
 })
 
 test("my city fills the feed, only what is on screen is counted, and it reads offline", async ({
@@ -303,4 +188,31 @@ test("my city fills the feed, only what is on screen is counted, and it reads of
         statistics.getByRole("group", { name: "Reach: 1" }),
     ).toBeVisible()
     await expect(button(statistics, /Card 8.*1 view/)).toBeVisible()
+})
+
+test("the composer shows a wrong field, and neither Back nor Cancel loses an upload unasked", async ({
+    server,
+    open,
+}) => {
+    const page = await open(await createProfessional(server), "compose/feed")
+    await page.setViewportSize({ width: 320, height: 480 })
+    await button(page, "Publish").click()
+    await expect(shown(page, "Choose a file.")).toBeInViewport()
+
+    await chooseFile(
+        page,
+        "Choose image",
+        "room.jpg",
+        "image/jpeg",
+        await makeImage(),
+    )
+    await expect(shown(page, "room.jpg")).toBeVisible()
+    await holdRequest(page, "**/media")
+    await button(page, "Publish").click()
+    await expect(button(page, "Cancel")).toBeVisible()
+    await button(page, "Back").click()
+    await button(page, "Stay").click()
+    await button(page, "Cancel").click()
+    await button(page, "Publish").click()
+    await expect(page.getByRole("article")).toBeVisible()
 })

@@ -1,7 +1,11 @@
 import type { Page } from "@playwright/test"
 import { makeImage } from "../../server/src/testing/media"
-import { createClient } from "../../server/src/testing/people"
+import {
+    createClient,
+    createProfessional,
+} from "../../server/src/testing/people"
 import { ok } from "../../server/src/testing/requests"
+import { chooseFile } from "../support/controls"
 import type { Stop, TourTools } from "../support/tour"
 
 const postOfType =
@@ -42,6 +46,7 @@ export const stops: Stop[] = [
         },
     },
     { name: "image post", as: "professional", path: postOfType("image") },
+    { name: "video post", as: "client", path: postOfType("video") },
     { name: "pdf post", as: "client", path: postOfType("pdf") },
     {
         name: "posts of a profile",
@@ -59,17 +64,19 @@ export const stops: Stop[] = [
         name: "composer with a file",
         as: "professional",
         path: "compose/story",
-        async act(page) {
-            const choosing = page.waitForEvent("filechooser")
-            await press(page, /Elegir imagen|Choose image/)
-            await (
-                await choosing
-            ).setFiles({
-                name: "consultorio.jpg",
-                mimeType: "image/jpeg",
-                buffer: await makeImage(),
-            })
-        },
+        act: async (page) =>
+            chooseFile(
+                page,
+                /Elegir imagen|Choose image/,
+                "consultorio.jpg",
+                "image/jpeg",
+                await makeImage(),
+            ),
+    },
+    {
+        name: "no statistics",
+        as: ({ server }) => createProfessional(server),
+        path: "statistics",
     },
     {
         name: "statistics",

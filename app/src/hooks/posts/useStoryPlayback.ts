@@ -11,13 +11,14 @@ import {
 import { useOverlayStore } from "../../store/overlayStore"
 import { useSafetyStore } from "../../store/safetyStore"
 import type { StoryGroup } from "../../utils/storyGroups"
+import { useIsAppActive } from "../chat/useIsAppActive"
 import { useReducedMotion } from "../useReducedMotion"
 
 export interface StoryPlayback {
     stories: Story[]
     index: number
     isPaused: boolean
-    /** Not paused, and with nothing open over it. */
+    /** Not paused, in front, and with nothing open over it. */
     isRunning: boolean
     togglePause: () => void
     /** Past the last story, it leaves the viewer. */
@@ -39,6 +40,7 @@ export function useStoryPlayback(
     })
     const [isPaused, setIsPaused] = useState(useReducedMotion())
     const isFocused = useIsFocused()
+    const isActive = useIsAppActive()
     const isReporting = useSafetyStore(({ subject }) => subject !== null)
     const isAsking = useOverlayStore(({ question }) => question !== null)
 
@@ -48,7 +50,9 @@ export function useStoryPlayback(
             .map((story) => [story.id, story]),
     )
     const stories = wanted < 0 ? [] : order.flatMap((id) => live.get(id) ?? [])
-    const index = Math.min(wanted, stories.length - 1)
+    // A place in `order`, so that an earlier story's expiry skips nothing.
+    const liveBefore = order.slice(0, wanted).filter((id) => live.has(id))
+    const index = Math.min(liveBefore.length, stories.length - 1)
     const shownId = stories[index]?.id
 
     useEffect(() => {
@@ -65,9 +69,13 @@ export function useStoryPlayback(
         stories,
         index,
         isPaused,
-        isRunning: isFocused && !isPaused && !isReporting && !isAsking,
+        isRunning:
+            isFocused && isActive && !isPaused && !isReporting && !isAsking,
         togglePause: () => setIsPaused(!isPaused),
-        show: (next) =>
-            next < stories.length ? setWanted(Math.max(next, 0)) : goBack(),
+        show(next) {
+            const story = stories[Math.max(next, 0)]
+            if (story) setWanted(order.indexOf(story.id))
+            else if (isFocused) goBack()
+        },
     }
 }

@@ -4,7 +4,7 @@ export const posts = defineTexts({
     es: {
         home: "Inicio",
         empty: "Sigue a profesionales para ver sus publicaciones",
-        offline: "Sin conexión. Ves lo último que se guardó.",
+        offline: "Sin conexión. Estás viendo publicaciones guardadas.",
         post: "Publicación",
         posts: "Publicaciones",
         seeAll: "Ver todas",
@@ -77,12 +77,17 @@ export const posts = defineTexts({
             publish: "Publicar",
             uploading: "Subiendo el archivo",
             published: {
-                feed: "Publicación lista",
+                feed: "Ya está publicada",
                 story: "Historia publicada",
             },
             offline: "Necesitas conexión para publicar. Tu borrador se guarda.",
             unsent: "No se publicó. Tu borrador sigue guardado.",
             resume: "Abrir el borrador",
+            leaveQuestion: "¿Salir sin publicar?",
+            leaveWarning:
+                "El archivo dejará de subirse. Tu borrador se guarda.",
+            leave: "Salir",
+            stay: "Seguir aquí",
             discard: "Descartar el borrador",
             discardWarning: "Se borrarán el texto y el archivo que elegiste.",
             professionalsOnly: "Crea tu perfil profesional para publicar.",
@@ -106,7 +111,7 @@ export const posts = defineTexts({
     en: {
         home: "Home",
         empty: "Follow professionals to see their posts",
-        offline: "You are offline. This is what was last saved.",
+        offline: "You are offline. Showing saved posts.",
         post: "Post",
         posts: "Posts",
         seeAll: "See all",
@@ -182,9 +187,12 @@ export const posts = defineTexts({
             offline: "You need a connection to publish. Your draft is kept.",
             unsent: "It was not published. Your draft is kept.",
             resume: "Open the draft",
+            leaveQuestion: "Leave without publishing?",
+            leaveWarning: "The upload will stop. Your draft is kept.",
+            leave: "Leave",
+            stay: "Stay",
             discard: "Discard the draft",
-            discardWarning:
-                "The text and the file that you chose will be erased.",
+            discardWarning: "Your text and file will be erased.",
             professionalsOnly: "Create your professional profile to publish.",
         },
         stats: {

@@ -11,11 +11,13 @@ import { FieldFrame } from "../../components/common/FieldFrame"
 import { IconButton } from "../../components/common/IconButton"
 import { Screen } from "../../components/common/Screen"
 import { SegmentedControl } from "../../components/common/SegmentedControl"
+import { Stack } from "../../components/common/Stack"
 import { TextField } from "../../components/common/TextField"
 import { FileField } from "../../components/features/composer/FileField"
 import { PublishBar } from "../../components/features/composer/PublishBar"
 import { TYPE_ICONS } from "../../components/features/posts/postLabels"
-import { useComposer } from "../../hooks/posts/useComposer"
+import { usePostComposer } from "../../hooks/posts/usePostComposer"
+import { useScrollTo } from "../../hooks/useScrollTo"
 import { useUser } from "../../hooks/useUser"
 import { useParams, useSetParams } from "../../navigation/navigate"
 
@@ -24,9 +26,10 @@ export function ComposerScreen(): ReactElement {
     const { isProfessional } = useUser()
     const { surface } = useParams<"Composer">()
     const setParams = useSetParams<"Composer">()
-    const composer = useComposer(surface)
+    const composer = usePostComposer(surface)
     const { draft, file, errors, write } = composer
     const title = t(`composer.${surface}`)
+    const wrongField = useScrollTo(composer.refusals)
     const isBusy = composer.progress !== null
     const hasContent = !!(file || draft.text || draft.caption || draft.attempt)
 
@@ -54,6 +57,7 @@ export function ComposerScreen(): ReactElement {
                     />
                 )
             }
+            scrollRef={wrongField.scroller}
             footer={<PublishBar composer={composer} />}
         >
             <FieldFrame hint={t(`composer.lifetime.${surface}`)}>
@@ -80,36 +84,42 @@ export function ComposerScreen(): ReactElement {
                 onChange={composer.setType}
                 isDisabled={isBusy}
             />
-            {draft.type === "text_card" ? (
+            <Stack
+                key={composer.refusals}
+                gap="side"
+                onLayout={wrongField.onLayout}
+            >
+                {draft.type === "text_card" ? (
+                    <TextField
+                        label={t("composer.text")}
+                        value={draft.text}
+                        onChange={(text) => write({ text })}
+                        error={errors.text}
+                        limit={POST_LIMITS.textLength}
+                        isDisabled={isBusy}
+                        multiline
+                    />
+                ) : (
+                    <FileField
+                        key={draft.type}
+                        kind={draft.type}
+                        file={file}
+                        onChange={composer.setFile}
+                        error={errors.mediaUrl}
+                        isDisabled={isBusy}
+                    />
+                )}
                 <TextField
-                    label={t("composer.text")}
-                    value={draft.text}
-                    onChange={(text) => write({ text })}
-                    error={errors.text}
-                    limit={POST_LIMITS.textLength}
+                    label={t("composer.caption")}
+                    value={draft.caption}
+                    onChange={(caption) => write({ caption })}
+                    error={errors.caption}
+                    limit={POST_LIMITS.captionLength}
                     isDisabled={isBusy}
+                    isOptional
                     multiline
                 />
-            ) : (
-                <FileField
-                    key={draft.type}
-                    kind={draft.type}
-                    file={file}
-                    onChange={composer.setFile}
-                    error={errors.mediaUrl}
-                    isDisabled={isBusy}
-                />
-            )}
-            <TextField
-                label={t("composer.caption")}
-                value={draft.caption}
-                onChange={(caption) => write({ caption })}
-                error={errors.caption}
-                limit={POST_LIMITS.captionLength}
-                isDisabled={isBusy}
-                isOptional
-                multiline
-            />
+            </Stack>
         </Screen>
     )
 }

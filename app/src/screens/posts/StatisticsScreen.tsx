@@ -2,19 +2,17 @@ import { statsApi } from "@avalado/contract/stats/endpoints"
 import { STAT_RANGES, type StatRange } from "@avalado/contract/stats/schemas"
 import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { AppText } from "../../components/common/AppText"
-import { Button } from "../../components/common/Button"
 import { QueryState } from "../../components/common/QueryState"
 import { Screen } from "../../components/common/Screen"
 import { Section } from "../../components/common/Section"
 import { SegmentedControl } from "../../components/common/SegmentedControl"
 import { Stack } from "../../components/common/Stack"
 import { PostRow } from "../../components/features/posts/PostRow"
+import { WritePrompt } from "../../components/features/posts/WritePrompt"
 import { DailyChart } from "../../components/features/stats/DailyChart"
 import { FigureCard } from "../../components/features/stats/FigureCard"
 import { useApiQuery } from "../../hooks/useApiQuery"
 import { useFormat } from "../../hooks/useFormat"
-import { goTo } from "../../navigation/navigate"
 
 export function StatisticsScreen(): ReactElement {
     const { t } = useTranslation("posts")
@@ -62,20 +60,7 @@ export function StatisticsScreen(): ReactElement {
                                     })}
                                 />
                             ) : (
-                                <Stack gap="none" align="flex-start">
-                                    <AppText color="muted">
-                                        {t("stats.noPost")}
-                                    </AppText>
-                                    <Button
-                                        variant="link"
-                                        label={t("composer.feed")}
-                                        onPress={() =>
-                                            goTo("Composer", {
-                                                surface: "feed",
-                                            })
-                                        }
-                                    />
-                                </Stack>
+                                <WritePrompt message={t("stats.noPost")} />
                             )}
                         </Section>
                     </Stack>

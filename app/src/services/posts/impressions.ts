@@ -19,7 +19,11 @@ export async function sendImpressions(): Promise<void> {
     while (waiting.length > 0) {
         const postIds = waiting.splice(0, POST_LIMITS.impressionsAtOnce)
         await callApi(postApi.recordImpressions, { body: { postIds } }).catch(
-            (error) => log.warn("Could not send", error),
+            (error) => {
+                log.warn("Could not send", error)
+                // Seeing them again counts them, and marks a story as seen.
+                postIds.forEach((id) => reportedAt.delete(id))
+            },
         )
     }
 }

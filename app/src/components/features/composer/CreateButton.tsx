@@ -1,7 +1,7 @@
 import type { Surface } from "@avalado/contract/posts/rules"
 import { type ReactElement, useEffect, useState } from "react"
 import { useTranslation } from "react-i18next"
-import { Animated, View } from "react-native"
+import { Animated, Pressable, View } from "react-native"
 import { RADIUS, SIZE, SPACE } from "../../../config/theme/tokens"
 import { useGlide } from "../../../hooks/useGlide"
 import { createStyles } from "../../../hooks/useTheme"
@@ -56,38 +56,48 @@ export function CreateButton(): ReactElement {
         ],
     }
     return (
-        <View style={styles.corner}>
-            <Touchable
-                aria-label={t("composer.create")}
-                aria-expanded={isOpen}
-                onPress={() => setIsOpen(!isOpen)}
-                style={styles.disc}
-            >
-                <Animated.View style={turning}>
-                    <Icon name="plus" size={30} color="onFill" />
-                </Animated.View>
-            </Touchable>
+        <>
             {isOpen && (
-                <Animated.View style={[styles.choices, rising]}>
-                    {CHOICES.map(({ surface, icon }) => (
-                        <Touchable
-                            key={surface}
-                            onPress={() => compose(surface)}
-                            style={styles.choice}
-                        >
-                            <AppText
-                                variant="label"
-                                color="accentText"
-                                weight="semibold"
-                            >
-                                {t(`composer.${surface}`)}
-                            </AppText>
-                            <Icon name={icon} color="accentText" />
-                        </Touchable>
-                    ))}
-                </Animated.View>
+                <Pressable
+                    aria-hidden
+                    tabIndex={-1}
+                    onPress={() => setIsOpen(false)}
+                    style={styles.veil}
+                />
             )}
-        </View>
+            <View style={styles.corner}>
+                <Touchable
+                    aria-label={t("composer.create")}
+                    aria-expanded={isOpen}
+                    onPress={() => setIsOpen(!isOpen)}
+                    style={styles.disc}
+                >
+                    <Animated.View style={turning}>
+                        <Icon name="plus" size={30} color="onFill" />
+                    </Animated.View>
+                </Touchable>
+                {isOpen && (
+                    <Animated.View style={[styles.choices, rising]}>
+                        {CHOICES.map(({ surface, icon }) => (
+                            <Touchable
+                                key={surface}
+                                onPress={() => compose(surface)}
+                                style={styles.choice}
+                            >
+                                <AppText
+                                    variant="label"
+                                    color="accentText"
+                                    weight="semibold"
+                                >
+                                    {t(`composer.${surface}`)}
+                                </AppText>
+                                <Icon name={icon} color="accentText" />
+                            </Touchable>
+                        ))}
+                    </Animated.View>
+                )}
+            </View>
+        </>
     )
 }
 
@@ -98,6 +108,12 @@ const useStyles = createStyles(({ colors }) => {
         boxShadow: `0 2px 8px -1px ${colors.scrim}`,
     } as const
     return {
+        veil: {
+            position: "absolute",
+            inset: 0,
+            opacity: 0.8,
+            backgroundColor: colors.page,
+        },
         corner: {
             position: "absolute",
             left: SPACE.side,

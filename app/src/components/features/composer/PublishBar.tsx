@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import type { Composer } from "../../../hooks/posts/useComposer"
+import type { PostComposer } from "../../../hooks/posts/usePostComposer"
 import { useIsOnline } from "../../../hooks/useIsOnline"
 import { AppText } from "../../common/AppText"
 import { Button } from "../../common/Button"
@@ -10,10 +10,14 @@ import { ProgressBar } from "../../common/ProgressBar"
 import { Row } from "../../common/Row"
 import { Stack } from "../../common/Stack"
 
-export function PublishBar({ composer }: { composer: Composer }): ReactElement {
+export function PublishBar({
+    composer,
+}: {
+    composer: PostComposer
+}): ReactElement {
     const { t } = useTranslation(["posts", "common"])
     const isOnline = useIsOnline()
-    const { draft, file, progress, failure, publish, cancel } = composer
+    const { draft, progress, isUploading, failure, publish, cancel } = composer
     const isUnsent = draft.attempt !== null && progress === null
     return (
         <>
@@ -25,7 +29,7 @@ export function PublishBar({ composer }: { composer: Composer }): ReactElement {
                     message={failure ?? t("composer.unsent")}
                 />
             )}
-            {progress !== null && file && !draft.uploaded && (
+            {progress !== null && isUploading && (
                 <Row gap="md">
                     <Stack grow gap="xs">
                         <AppText

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next"
 import type { ColorName } from "../../../config/theme/palettes"
 import { useIsOnline } from "../../../hooks/useIsOnline"
 import { useUser } from "../../../hooks/useUser"
+import { isOutOfReach } from "../../../services/api/ApiError"
 import { callApi } from "../../../services/api/client"
 import { invalidate } from "../../../services/api/queryClient"
 import { askToConfirm, showToast } from "../../../store/overlayStore"
@@ -36,7 +37,12 @@ export function PostActions({
             isDestructive: true,
         })
         if (!isSure) return
-        await callApi(postApi.delete, { params: { id: post.id } })
+        await callApi(postApi.delete, { params: { id: post.id } }).catch(
+            (error: unknown) => {
+                // Already gone, as after a lost reply.
+                if (!isOutOfReach(error)) throw error
+            },
+        )
         showToast(t("delete.done"))
         onDeleted?.()
         await invalidate(postApi.feed, postApi.stories, postApi.byAuthor)

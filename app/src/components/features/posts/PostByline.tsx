@@ -61,7 +61,7 @@ export function PostByline({
                             <Icon
                                 name="check-decagram"
                                 size={16}
-                                color={ink ?? "success"}
+                                color={ink ?? "accent"}
                                 label={t("verified")}
                             />
                         )}

@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, View } from "react-native"
 import { SPACE } from "../../../config/theme/tokens"
 import { useImpression } from "../../../hooks/posts/useImpression"
 import { useFormat } from "../../../hooks/useFormat"
+import { useReducedMotion } from "../../../hooks/useReducedMotion"
 import { useUser } from "../../../hooks/useUser"
 import { goBack } from "../../../navigation/navigate"
 import { serverUrl } from "../../../services/api/http"
@@ -23,6 +24,7 @@ export function PostDetail({ post }: { post: Post }): ReactElement {
     const { t } = useTranslation("posts")
     const format = useFormat()
     const isFocused = useIsFocused()
+    const isMotionReduced = useReducedMotion()
     const isOwn = useUser().id === post.authorId
     const view = useImpression(post)
     const words = (
@@ -67,7 +69,7 @@ export function PostDetail({ post }: { post: Post }): ReactElement {
                     >
                         <PostMedia
                             post={post}
-                            isPlaying={isFocused}
+                            isPlaying={isFocused && !isMotionReduced}
                             hasControls
                         />
                     </MediaFrame>

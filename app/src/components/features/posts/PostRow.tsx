@@ -7,6 +7,7 @@ import { StyleSheet, View } from "react-native"
 import { RADIUS } from "../../../config/theme/tokens"
 import { useImpression } from "../../../hooks/posts/useImpression"
 import { useFormat } from "../../../hooks/useFormat"
+import { useIsCramped } from "../../../hooks/useTextRoom"
 import { createStyles } from "../../../hooks/useTheme"
 import { goTo } from "../../../navigation/navigate"
 import { serverUrl } from "../../../services/api/http"
@@ -14,7 +15,7 @@ import { Icon } from "../../common/Icon"
 import { ListRow } from "../../common/ListRow"
 import { TYPE_ICONS } from "./postLabels"
 
-const EXCERPT_LENGTH = 70
+const EXCERPT_LENGTH = 56
 
 function excerptOf(text: string): string {
     const letters = [...text.replace(/\s+/g, " ")]
@@ -35,6 +36,7 @@ export function PostRow({
     const { t } = useTranslation("posts")
     const styles = useStyles()
     const format = useFormat()
+    const isCramped = useIsCramped()
     const type = t(`types.${post.type}`)
     const picture = post.type === "image" ? post.mediaUrl : post.posterUrl
     return (
@@ -47,25 +49,27 @@ export function PostRow({
                 }
                 subtitle={`${detail ?? type} · ${format.recent(post.createdAt)}`}
                 leading={
-                    <View style={styles.picture}>
-                        <Icon
-                            name={
-                                post.removed
-                                    ? "eye-off-outline"
-                                    : TYPE_ICONS[post.type]
-                            }
-                            size={28}
-                        />
-                        {!!picture && (
-                            <Image
-                                source={{
-                                    uri: serverUrl(thumbnailOf(picture)),
-                                }}
-                                accessibilityLabel=""
-                                style={StyleSheet.absoluteFill}
+                    !isCramped && (
+                        <View style={styles.picture}>
+                            <Icon
+                                name={
+                                    post.removed
+                                        ? "eye-off-outline"
+                                        : TYPE_ICONS[post.type]
+                                }
+                                size={28}
                             />
-                        )}
-                    </View>
+                            {!!picture && (
+                                <Image
+                                    source={{
+                                        uri: serverUrl(thumbnailOf(picture)),
+                                    }}
+                                    accessibilityLabel=""
+                                    style={StyleSheet.absoluteFill}
+                                />
+                            )}
+                        </View>
+                    )
                 }
                 trailing={<Icon name="chevron-right" size={20} color="muted" />}
                 onPress={() => goTo("Post", { postId: post.id })}

@@ -7,9 +7,9 @@ import { AppText } from "../../common/AppText"
 import { Button } from "../../common/Button"
 import { QueryState } from "../../common/QueryState"
 import { Section } from "../../common/Section"
-import { Stack } from "../../common/Stack"
 import type { ProfileSlotProps } from "../profiles/ProfileSlot"
 import { PostRow } from "./PostRow"
+import { WritePrompt } from "./WritePrompt"
 
 const SHOWN = 3
 
@@ -20,6 +20,14 @@ export function PostsSection({
     const { t } = useTranslation("posts")
     const query = useAuthorPosts(userId)
     const { items } = query
+
+    const renderEmpty = (): ReactElement =>
+        isOwn ? (
+            <WritePrompt message={t("none")} />
+        ) : (
+            <AppText color="muted">{t("none")}</AppText>
+        )
+
     return (
         <Section
             title={t("posts")}
@@ -42,18 +50,7 @@ export function PostsSection({
                             ))}
                         </View>
                     ) : (
-                        <Stack gap="none" align="flex-start">
-                            <AppText color="muted">{t("none")}</AppText>
-                            {isOwn && (
-                                <Button
-                                    variant="link"
-                                    label={t("composer.feed")}
-                                    onPress={() =>
-                                        goTo("Composer", { surface: "feed" })
-                                    }
-                                />
-                            )}
-                        </Stack>
+                        renderEmpty()
                     )
                 }
             </QueryState>

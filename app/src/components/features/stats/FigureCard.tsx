@@ -1,6 +1,7 @@
 import type { ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import { useFormat } from "../../../hooks/useFormat"
+import { useIsCramped } from "../../../hooks/useTextRoom"
 import { AppText } from "../../common/AppText"
 import { Card } from "../../common/Card"
 import { Icon, type IconName } from "../../common/Icon"
@@ -21,11 +22,15 @@ export function FigureCard({
     value,
 }: FigureCardProps): ReactElement {
     const figure = useFormat().number(value)
+    const isCramped = useIsCramped()
     return (
         <Card accessible role="group" aria-label={`${label}: ${figure}`}>
             <Row gap="md" wrap>
-                <Icon name={icon} size={32} />
-                <Stack gap="none" style={styles.words}>
+                {!isCramped && <Icon name={icon} size={32} />}
+                <Stack
+                    gap="none"
+                    style={isCramped ? styles.alone : styles.words}
+                >
                     <AppText weight="medium">{label}</AppText>
                     <AppText variant="small" color="muted">
                         {meaning}
@@ -40,5 +45,6 @@ export function FigureCard({
 }
 
 const styles = StyleSheet.create({
+    alone: { width: "100%" },
     words: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 })

@@ -19,16 +19,20 @@ import { askToConfirm, showToast } from "../../store/overlayStore"
 import { type PostDraft, usePostDraftStore } from "../../store/postDraftStore"
 import { useKeptFile } from "../media/useKeptFile"
 import { useLanguage } from "../useLanguage"
+import { useLeaveQuestion } from "../useLeaveQuestion"
 
-export interface Composer {
+export interface PostComposer {
     draft: PostDraft
     file: PickedFile | null
     /** By field, once Publish has been pressed. */
     errors: Record<string, string>
     /** Why the last attempt failed. */
     failure: string | null
+    /** How many times Publish has found a field wrong. */
+    refusals: number
     /** From 0 to 1 while publishing, otherwise null. */
     progress: number | null
+    isUploading: boolean
     write: (change: Partial<Pick<PostDraft, "text" | "caption">>) => void
     setType: (type: PostType) => void
     setFile: (file: PickedFile | null) => Promise<void>
@@ -37,19 +41,29 @@ export interface Composer {
     discard: () => Promise<void>
 }
 
-export function useComposer(surface: Surface): Composer {
+export function usePostComposer(surface: Surface): PostComposer {
     const { t } = useTranslation(["posts", "common"])
     const language = useLanguage()
     const navigation = useNavigation()
     const draft = usePostDraftStore()
     const kept = useKeptFile(slotOf(draft.type))
     const [wasTried, setWasTried] = useState(false)
+    const [refusals, setRefusals] = useState(0)
     const [failure, setFailure] = useState<string | null>(null)
     const [progress, setProgress] = useState<number | null>(null)
     const transfer = useRef<AbortController>(undefined)
-    const cancel = (): void => transfer.current?.abort()
+    const isUploading =
+        progress !== null && !!kept.file && !draft.uploaded && !!draft.attempt
 
     useEffect(() => () => transfer.current?.abort(), [])
+    useLeaveQuestion(isUploading, () =>
+        askToConfirm({
+            title: t("composer.leaveQuestion"),
+            message: t("composer.leaveWarning"),
+            confirmLabel: t("composer.leave"),
+            cancelLabel: t("composer.stay"),
+        }),
+    )
 
     // The file has no URL yet, so its kind stands in for one.
     const checked = check(postInput, {
@@ -66,7 +80,7 @@ export function useComposer(surface: Surface): Composer {
     async function publish(): Promise<void> {
         if (kept.isLoading) return
         setWasTried(true)
-        if (!checked.isValid) return
+        if (!checked.isValid) return setRefusals(refusals + 1)
         transfer.current = new AbortController()
         const { signal } = transfer.current
         setWasTried(false)
@@ -107,7 +121,9 @@ export function useComposer(surface: Surface): Composer {
                 ? localizeFields(checked.fields, language)
                 : {},
         failure,
+        refusals,
         progress,
+        isUploading,
         write: (change) => usePostDraftStore.setState(change),
         setType(type) {
             if (type !== draft.type) startAnew({ type })
@@ -117,7 +133,10 @@ export function useComposer(surface: Surface): Composer {
             return file ? kept.keep(file) : kept.forget()
         },
         publish,
-        cancel,
+        cancel() {
+            transfer.current?.abort()
+            startAnew()
+        },
         discard,
     }
 }
