@@ -6,6 +6,7 @@ import reactHooks from "eslint-plugin-react-hooks"
 import reactNative from "eslint-plugin-react-native"
 import globals from "globals"
 import tseslint from "typescript-eslint"
+import { hermesRules } from "./eslint.hermes.js"
 
 // A server folder may import only the folders listed before it.
 const SERVER_LAYERS = [
@@ -105,11 +106,17 @@ export default tseslint.config(
             "react-hooks/exhaustive-deps": "error",
             "react-native/no-color-literals": "error",
             "react-native/no-inline-styles": "error",
+            "react-native/no-raw-text": ["error", { skip: ["AppText"] }],
             "react-native/no-single-element-style-arrays": "error",
             "react-native/no-unused-styles": "error",
             // Metro finds fonts and images only through require.
             "@typescript-eslint/no-require-imports": "off",
         },
+    },
+    {
+        files: ["{app,contract}/src/**/*.{ts,tsx}"],
+        ignores: [...TESTS, "**/*.web.*"],
+        rules: hermesRules,
     },
     {
         files: ["app/*.js", "app/**/testing/**", "app/**/__tests__/**"],
