@@ -1,4 +1,5 @@
 import type { ExpoConfig } from "expo/config"
+import { withEntitlementsPlist } from "expo/config-plugins"
 
 const APP_ID = process.env.APP_ID || "mx.avalado.app"
 const serverUrl = process.env.EXPO_PUBLIC_API_URL
@@ -7,6 +8,11 @@ if (serverUrl && !/^https?:\/\/[^/\s]+\/*$/.test(serverUrl)) {
         "EXPO_PUBLIC_API_URL must be an address such as https://avalado.example",
     )
 }
+
+// Shared and mailed links open the app once this host vouches for it.
+const linkHost = serverUrl?.startsWith("https:")
+    ? new URL(serverUrl).hostname
+    : undefined
 
 // Expo reads this file alone, so these repeat the theme's `fill` and `page`.
 const TEAL = "#27758A"
@@ -36,6 +42,7 @@ const PERMISSION_TEXTS = {
 const UNUSED_PERMISSIONS = [
     "DOWNLOAD_WITHOUT_NOTIFICATION",
     "READ_MEDIA_IMAGES",
+    "RECORD_AUDIO",
     "SYSTEM_ALERT_WINDOW",
 ]
 
@@ -44,6 +51,7 @@ const config: ExpoConfig = {
     slug: "avalado",
     scheme: "avalado",
     version: "0.1.0",
+    orientation: "portrait",
     userInterfaceStyle: "automatic",
     icon: brand("icon"),
     locales: {
@@ -53,6 +61,7 @@ const config: ExpoConfig = {
     ios: {
         bundleIdentifier: APP_ID,
         supportsTablet: true,
+        associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
         infoPlist: { CFBundleDevelopmentRegion: "es" },
     },
     android: {
@@ -64,6 +73,20 @@ const config: ExpoConfig = {
             monochromeImage: brand("adaptive"),
             backgroundColor: TEAL,
         },
+        intentFilters: linkHost
+            ? [
+                  {
+                      action: "VIEW",
+                      autoVerify: true,
+                      category: ["BROWSABLE", "DEFAULT"],
+                      data: {
+                          scheme: "https",
+                          host: linkHost,
+                          pathPrefix: "/app/",
+                      },
+                  },
+              ]
+            : undefined,
         blockedPermissions: UNUSED_PERMISSIONS.map(
             (name) => `android.permission.${name}`,
         ),
@@ -107,4 +130,8 @@ const config: ExpoConfig = {
     ],
 }
 
-export default config
+// Notifications are local, and a free Apple account cannot sign an app that asks for remote ones.
+export default withEntitlementsPlist(config, (entitlements) => {
+    delete entitlements.modResults["aps-environment"]
+    return entitlements
+})
