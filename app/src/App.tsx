@@ -10,6 +10,7 @@ import { startOfflineCache } from "./services/api/offlineCache"
 // Draft files are erased at sign-out even if no screen that uses them has loaded.
 import "./services/media/keptFiles"
 import { startCrashReports } from "./services/monitoring/crashReports"
+import { startPhone } from "./services/phone/startPhone"
 import { usePreferencesStore } from "./store/preferencesStore"
 import { restoreSession } from "./store/sessionStore"
 
@@ -17,6 +18,7 @@ void SplashScreen.preventAutoHideAsync()
 startCrashReports()
 startOfflineCache()
 watchConnectivity()
+startPhone()
 const starting = Promise.allSettled([
     loadAsync(FONT_FILES),
     usePreferencesStore.persist.rehydrate(),

@@ -3,7 +3,7 @@ import {
     getStateFromPath,
     type LinkingOptions,
 } from "@react-navigation/native"
-import { createURL } from "expo-linking"
+import { createURL, getInitialURL } from "expo-linking"
 import { Platform } from "react-native"
 import { SERVER_URL } from "../config/environment"
 import { navigationRef } from "./navigate"
@@ -33,6 +33,8 @@ export const linking: LinkingOptions<StackParams> = {
         Platform.OS === "web"
             ? []
             : ["avalado://", createURL("/"), `${SERVER_URL}/app`],
+    // The default drops the link that launched the app unless the phone answers within 150 ms.
+    getInitialURL,
     config: {
         path: Platform.OS === "web" ? "app" : undefined,
         initialRouteName: "Tabs",

@@ -22,6 +22,7 @@ jest.mock("expo-crypto", () => ({
 }))
 jest.mock("expo-linking", () => ({
     createURL: (path) => `avalado://${path}`,
+    getInitialURL: jest.fn(async () => null),
     openSettings: jest.fn(),
     openURL: jest.fn(),
 }))
@@ -34,6 +35,20 @@ jest.mock("expo-image", () => ({
             prefetch: jest.fn(),
         },
     ),
+}))
+jest.mock("expo-file-system", () => require("./fakeDisk"))
+jest.mock("expo-image-picker", () => ({
+    ...jest.requireActual("expo-image-picker/src/ImagePicker.types"),
+    requestCameraPermissionsAsync: jest.fn(async () => ({ granted: false })),
+    requestMediaLibraryPermissionsAsync: jest.fn(async () => ({
+        granted: true,
+    })),
+    launchCameraAsync: jest.fn(),
+    launchImageLibraryAsync: jest.fn(),
+}))
+jest.mock("expo-keep-awake", () => ({
+    activateKeepAwakeAsync: jest.fn(async () => undefined),
+    deactivateKeepAwake: jest.fn(async () => undefined),
 }))
 jest.mock("react-native-pdf", () => "Pdf")
 
@@ -56,11 +71,12 @@ jest.mock("@react-native-community/datetimepicker", () => ({
 
 jest.mock("expo-video", () => ({
     VideoView: "VideoView",
-    useVideoPlayer: () => ({
+    createVideoPlayer: jest.fn(),
+    useVideoPlayer: jest.fn(() => ({
         play: jest.fn(),
         pause: jest.fn(),
         addListener: () => ({ remove: jest.fn() }),
-    }),
+    })),
 }))
 
 jest.mock("expo-notifications", () => ({
@@ -88,13 +104,21 @@ jest.mock("expo-notifications", () => ({
 jest.mock("react-native-actions-sheet", () => ({
     ScrollView: require("react-native").ScrollView,
     __esModule: true,
-    default: ({ children, ExtraOverlayComponent }) =>
-        require("react").createElement(
+    default: function Sheet({
+        children,
+        ExtraOverlayComponent,
+        onRequestClose,
+    }) {
+        const { createElement, useRef } = require("react")
+        // Like the real one, a swipe calls the handler of the first render.
+        const onSwipe = useRef(onRequestClose).current
+        return createElement(
             "ActionSheet",
-            null,
-            children,
+            { testID: "sheet", onSwipe },
+            createElement("View", null, children),
             ExtraOverlayComponent,
-        ),
+        )
+    },
 }))
 
 jest.mock("@shopify/flash-list", () => ({

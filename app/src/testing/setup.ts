@@ -7,6 +7,7 @@ import { startOfflineCache } from "../services/api/offlineCache"
 import { queryClient } from "../services/api/queryClient"
 import { endSession, useSessionStore } from "../store/sessionStore"
 import { resetFakeApi } from "./fakeApi"
+import { disk, sendUpload } from "./fakeDisk"
 
 // The first use of a screen compiles it.
 configure({ asyncUtilTimeout: 15_000 })
@@ -25,4 +26,6 @@ afterEach(async () => {
     queryClient.clear()
     onlineManager.setOnline(true)
     await AsyncStorage.clear()
+    disk.clear()
+    sendUpload.mockReset()
 })

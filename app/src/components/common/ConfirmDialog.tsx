@@ -1,11 +1,12 @@
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { Modal, ScrollView } from "react-native"
+import { ScrollView } from "react-native"
 import { RADIUS, SPACE } from "../../config/theme/tokens"
 import { createStyles } from "../../hooks/useTheme"
 import type { Question } from "../../store/overlayStore"
 import { AppText } from "./AppText"
 import { Button } from "./Button"
+import { DialogFrame } from "./DialogFrame"
 import { Stack } from "./Stack"
 
 interface ConfirmDialogProps {
@@ -21,13 +22,7 @@ export function ConfirmDialog({
     const { t } = useTranslation()
     const styles = useStyles()
     return (
-        <Modal
-            transparent
-            statusBarTranslucent
-            navigationBarTranslucent
-            aria-label={question.title}
-            onRequestClose={() => onAnswer(false)}
-        >
+        <DialogFrame label={question.title} onDismiss={() => onAnswer(false)}>
             <ScrollView
                 style={styles.scrim}
                 contentContainerStyle={styles.centre}
@@ -59,7 +54,7 @@ export function ConfirmDialog({
                     </Stack>
                 </Stack>
             </ScrollView>
-        </Modal>
+        </DialogFrame>
     )
 }
 

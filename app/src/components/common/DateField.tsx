@@ -31,6 +31,12 @@ export function DateField({
         maximumDate: max ? parseISO(max) : undefined,
     }
 
+    // Each turn of the wheels counts, since a form's own button is in reach while they show.
+    function turn(date: Date): void {
+        setTurned(date)
+        onChange(toDateText(date))
+    }
+
     function choose(date: Date): void {
         setTurned(undefined)
         onChange(toDateText(date))
@@ -47,6 +53,8 @@ export function DateField({
             ...limits,
             value: start,
             mode: "date",
+            // A date years away, such as a birthday, is otherwise hundreds of swipes off.
+            startOnYearSelection: !value && !!opensAt,
             onValueChange: (_, date) => choose(date),
         })
     }
@@ -69,7 +77,7 @@ export function DateField({
                         display="spinner"
                         locale={language}
                         themeVariant={isDark ? "dark" : "light"}
-                        onValueChange={(_, date) => setTurned(date)}
+                        onValueChange={(_, date) => turn(date)}
                     />
                     <Button
                         label={t("done")}

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useRef } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { Keyboard, View } from "react-native"
 import ActionSheet, { type ActionSheetRef } from "react-native-actions-sheet"
 import { RADIUS } from "../../config/theme/tokens"
 import { useReducedMotion } from "../../hooks/useReducedMotion"
@@ -23,8 +23,17 @@ export function SheetFrame({
     const sheet = useRef<ActionSheetRef>(null)
     const isMotionReduced = useReducedMotion()
 
+    // The library's swipe keeps the handler of its first render, which knows of nothing typed since.
+    const latestOnClose = useRef(onClose)
     useEffect(() => {
-        if (isOpen) sheet.current?.show()
+        latestOnClose.current = onClose
+    })
+
+    useEffect(() => {
+        if (!isOpen) return
+        // The library makes room only for a keyboard that opens after it.
+        Keyboard.dismiss()
+        sheet.current?.show()
     }, [isOpen])
 
     // It leaves without an animation: iOS presents no other modal while one is on its way out.
@@ -40,13 +49,13 @@ export function SheetFrame({
             backdropProps={{ role: "button", "aria-label": t("close") }}
             ExtraOverlayComponent={<OverlayHost />}
             onRequestClose={() => {
-                onClose()
+                latestOnClose.current()
                 return false
             }}
         >
             <View
                 aria-label={label}
-                aria-modal
+                accessibilityViewIsModal
                 onAccessibilityEscape={onClose}
                 style={styles.content}
             >

@@ -3,6 +3,7 @@ import { describeError } from "../../services/api/ApiError"
 import type { PickedFile } from "../../services/media/PickedFile"
 import {
     isAllowed,
+    isStorageDenied,
     pickFile,
     type PickRequest,
     type PickSource,
@@ -29,7 +30,11 @@ export function usePicker(): Picker {
                 return await pickFile(request)
             setProblem({ denied: source })
         } catch (error) {
-            setProblem({ message: describeError(error) })
+            setProblem(
+                isStorageDenied(error)
+                    ? { denied: "library" }
+                    : { message: describeError(error) },
+            )
         }
         return null
     }

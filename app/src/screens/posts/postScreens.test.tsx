@@ -4,71 +4,12 @@ import * as ImagePicker from "expo-image-picker"
 import { Linking } from "react-native"
 import { endSession } from "../../store/sessionStore"
 import { answer } from "../../testing/fakeApi"
+import { disk, sendUpload } from "../../testing/fakeDisk"
 import { renderScreen } from "../../testing/renderScreen"
 
-const mockDisk = new Map<string, string>()
-const mockUpload = jest.fn()
-
-jest.mock("expo-image-picker", () => ({
-    UIImagePickerPreferredAssetRepresentationMode: {},
-    requestCameraPermissionsAsync: jest.fn(async () => ({ granted: false })),
-    requestMediaLibraryPermissionsAsync: jest.fn(async () => ({
-        granted: true,
-    })),
-    launchCameraAsync: jest.fn(),
-    launchImageLibraryAsync: jest.fn(),
-}))
-
 jest.mock("../../services/media/toJpeg", () => ({
-    async toJpeg() {
-        mockDisk.set("cache/converted.jpg", "JPEG")
-        return "cache/converted.jpg"
-    },
+    toJpeg: async () => "cache/converted.jpg",
 }))
-
-jest.mock("expo-file-system", () => {
-    class Entry {
-        uri: string
-        constructor(...parts) {
-            this.uri = parts.map((part) => part.uri ?? part).join("/")
-        }
-        get paths() {
-            return [...mockDisk.keys()].filter((path) =>
-                path.startsWith(this.uri),
-            )
-        }
-        get exists() {
-            return this.paths.length > 0
-        }
-        get size() {
-            return mockDisk.get(this.uri).length
-        }
-        create() {}
-        open() {
-            const bytes = Buffer.from(mockDisk.get(this.uri))
-            return {
-                readBytes: (length) => bytes.subarray(0, length),
-                close() {},
-            }
-        }
-        delete() {
-            this.paths.forEach((path) => mockDisk.delete(path))
-        }
-        async move(target) {
-            mockDisk.set(target.uri, mockDisk.get(this.uri))
-            this.delete()
-        }
-        upload(_url, options) {
-            return mockUpload(mockDisk.get(this.uri), options)
-        }
-    }
-    return {
-        File: Entry,
-        Directory: Entry,
-        Paths: { document: "documents" },
-        UploadType: {},
-    }
-})
 
 const PAGE = { items: [], nextCursor: null }
 const POST = {
@@ -92,11 +33,9 @@ const press = async (name: string) =>
     fireEvent.press(await screen.findByRole("button", { name }))
 
 function openComposer(asset?: object, content = "") {
-    mockDisk.clear()
-    mockUpload.mockReset()
     jest.mocked(ImagePicker.launchImageLibraryAsync).mockImplementation(
         async () => {
-            mockDisk.set("cache/picked.jpg", content)
+            disk.set("cache/picked.jpg", content)
             return {
                 assets: [
                     {
@@ -157,24 +96,25 @@ test("a video of 61 seconds is refused before any upload", async () => {
     fireEvent.press(await screen.findByRole("radio", { name: "Video" }))
     await press("Choose video")
     await screen.findByText(/longer than 60 seconds/)
-    expect(mockDisk.size).toBe(0)
+    expect(disk.size).toBe(0)
 })
 
 test("HEIC bytes named .jpg are converted, retried after a failure, and erased once published", async () => {
     const published = answer(postApi.publish, POST)
     await openComposer({}, "\0\0\0\x18ftypheic")
-    mockUpload
+    disk.set("cache/converted.jpg", "JPEG")
+    sendUpload
         .mockRejectedValueOnce(new Error("no route"))
         .mockResolvedValue({ status: 201, body: '{"url":"/media/1.jpg"}' })
     await press("Choose image")
     await screen.findByText("ine.jpg")
     await press("Publish")
     await screen.findByText(/could not connect/)
-    expect([...mockDisk.keys()]).toEqual([expect.stringMatching(/^documents/)])
+    expect([...disk.keys()]).toEqual([expect.stringMatching(/\/drafts\//)])
 
     await press("Retry")
-    await waitFor(() => expect(mockDisk.size).toBe(0))
-    expect(mockUpload).toHaveBeenLastCalledWith(
+    await waitFor(() => expect(disk.size).toBe(0))
+    expect(sendUpload).toHaveBeenLastCalledWith(
         "JPEG",
         expect.objectContaining({ parameters: { purpose: "post" } }),
     )
@@ -187,8 +127,8 @@ test("signing out erases a draft's file", async () => {
     await openComposer({}, "JPEG")
     await press("Choose image")
     await screen.findByText("ine.jpg")
-    expect(mockDisk.size).toBe(1)
+    expect(disk.size).toBe(1)
     screen.unmount()
     await endSession()
-    expect(mockDisk.size).toBe(0)
+    expect(disk.size).toBe(0)
 })

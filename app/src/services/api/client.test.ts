@@ -11,6 +11,7 @@ import {
 import { answer, NO_REPLY, refuse } from "../../testing/fakeApi"
 import { sessionOf } from "../../testing/sessions"
 import { callApi } from "./client"
+import { http } from "./http"
 
 const renewed = {
     ...sessionOf(),
@@ -98,6 +99,18 @@ test("any other 403 leaves the account signed in", async () => {
     refuse(accountApi.me, commonErrors.forbidden)
     await expect(readMe()).rejects.toMatchObject({ status: 403 })
     expect(getSession()).not.toBeNull()
+})
+
+test("a network error after 15 seconds, as Android reports its timeout, is a timeout", async () => {
+    const now = jest.spyOn(Date, "now")
+    answer(accountApi.me, () => {
+        now.mockReturnValue(Date.now() + 15_000)
+        throw new AxiosError("Network Error", "ERR_NETWORK", {
+            ...http.defaults,
+        })
+    })
+    await expect(readMe()).rejects.toMatchObject({ code: "timeout" })
+    now.mockRestore()
 })
 
 test("a timeout is told apart from a missing network", async () => {

@@ -60,7 +60,7 @@ async function refresh(session: Session): Promise<string> {
 }
 
 /** A token to use in place of one that the server refused. Parallel callers share one refresh. */
-export async function renewAccessToken(refusedToken: string): Promise<string> {
+async function renewAccessToken(refusedToken: string): Promise<string> {
     const session = getSession()
     if (!session) throw signedOutError()
     if (session.accessToken !== refusedToken) return session.accessToken

@@ -8,7 +8,11 @@ export function watchConnectivity(): void {
     NetInfo.configure({
         reachabilityUrl: serverUrl("/health"),
         reachabilityMethod: "GET",
-        reachabilityTest: async (response) => response.ok,
+        // Android's own verdict comes first, and is "no" on any network that cannot reach Google.
+        async reachabilityTest({ ok }) {
+            onlineManager.setOnline(ok)
+            return ok
+        },
         useNativeReachability: false,
     })
     onlineManager.setEventListener((setIsOnline) =>

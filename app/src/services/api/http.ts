@@ -37,6 +37,7 @@ export async function send<Data>(
         "Accept-Language": i18n.language,
         ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
     }
+    const startedAt = Date.now()
     try {
         return (await http.request<Data>({ ...config, headers })).data
     } catch (error) {
@@ -44,9 +45,11 @@ export async function send<Data>(
             throw error
         if (error.response?.status)
             throw toApiError(error.response.status, error.response.data)
-        throw unansweredError(
-            error.code === "ETIMEDOUT" ? "timeout" : "network",
-        )
+        // Android reports a call that ran out of time as a network error.
+        const hasRunOut =
+            error.code === "ETIMEDOUT" ||
+            Date.now() - startedAt >= (error.config?.timeout || Infinity)
+        throw unansweredError(hasRunOut ? "timeout" : "network")
     }
 }
 

@@ -1,6 +1,7 @@
 import type { MediaPurpose } from "@avalado/contract/media/rules"
 import { type Upload, UPLOAD_PATH } from "@avalado/contract/media/schemas"
 import { File, UploadType } from "expo-file-system"
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake"
 import { i18n } from "../../i18n/i18n"
 import { toApiError, unansweredError } from "../api/ApiError"
 import { withAccessToken } from "../api/client"
@@ -41,7 +42,7 @@ function parseBody(text: string): unknown {
     }
 }
 
-export function sendFile(
+function upload(
     uri: string,
     purpose: MediaPurpose,
     { onProgress, signal }: Required<Transfer>,
@@ -67,4 +68,17 @@ export function sendFile(
         if (status >= 300 || !answer) throw toApiError(status, answer)
         return answer as Upload
     })
+}
+
+/** Keeps the screen on meanwhile: locking it would end the upload. */
+export function sendFile(
+    uri: string,
+    purpose: MediaPurpose,
+    transfer: Required<Transfer>,
+): Promise<Upload> {
+    // Android refuses both calls while the app has no window.
+    activateKeepAwakeAsync(uri).catch(() => undefined)
+    return upload(uri, purpose, transfer).finally(() =>
+        deactivateKeepAwake(uri).catch(() => undefined),
+    )
 }

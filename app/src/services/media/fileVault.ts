@@ -1,7 +1,10 @@
 import { Directory, File, Paths } from "expo-file-system"
+import { Platform } from "react-native"
 
 function folder(): Directory {
-    return new Directory(Paths.document, "drafts")
+    // iOS copies documents to iCloud, where an ID photo must not go. It purges caches only when the phone is full.
+    const parent = Platform.OS === "ios" ? Paths.cache : Paths.document
+    return new Directory(parent, "drafts")
 }
 
 /** Files that outlast a restart. Only keys are saved elsewhere: iOS moves the folder at each update. */

@@ -54,6 +54,11 @@ export async function isAllowed(source: PickSource): Promise<boolean> {
     return granted
 }
 
+/** Before Android 10 the camera also asks for the storage permission, and rejects without it. */
+export function isStorageDenied(error: unknown): boolean {
+    return (error as { code?: string }).code === "ERR_USER_REJECTED_PERMISSIONS"
+}
+
 async function choose({
     purpose,
     kind,
@@ -75,7 +80,8 @@ async function choose({
         quality: 0.85,
         videoMaxDuration: MOST_VIDEO_SECONDS,
         shouldDownloadFromNetwork: true,
-        // An iPhone's own video format does not play on every Android phone.
+        // An iPhone's own videos do not play on every Android phone, and a minute of one may pass the size limit.
+        videoExportPreset: ImagePicker.VideoExportPreset.H264_1280x720,
         preferredAssetRepresentationMode:
             ImagePicker.UIImagePickerPreferredAssetRepresentationMode
                 .Compatible,

@@ -1,23 +1,25 @@
 import { reportCrash } from "./crashReports"
 
 /** Messages are fixed sentences. Never put what a person typed in one. */
-export interface Logger {
-    debug(message: string): void
+interface Logger {
     warn(message: string, error?: unknown): void
     /** Also sent as a crash report. */
     error(message: string, error: unknown): void
 }
 
 export function createLogger(tag: string): Logger {
+    function write(
+        level: "warn" | "error",
+        message: string,
+        error: unknown,
+    ): void {
+        // An error may quote personal data, and a phone keeps its log.
+        console[level](`[${tag}] ${message}`, __DEV__ ? error : "")
+    }
     return {
-        debug(message) {
-            if (__DEV__) console.debug(`[${tag}] ${message}`)
-        },
-        warn(message, error) {
-            console.warn(`[${tag}] ${message}`, __DEV__ ? error : "")
-        },
+        warn: (message, error) => write("warn", message, error),
         error(message, error) {
-            console.error(`[${tag}] ${message}`, error)
+            write("error", message, error)
             reportCrash(error, tag)
         },
     }

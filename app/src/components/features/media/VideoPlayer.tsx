@@ -2,6 +2,7 @@ import { useEventListener } from "expo"
 import { useVideoPlayer, VideoView } from "expo-video"
 import { type ReactElement, useEffect } from "react"
 import { StyleSheet } from "react-native"
+import { useIsAppActive } from "../../../hooks/chat/useIsAppActive"
 import type { VideoPlayerProps } from "./VideoPlayerProps"
 
 /** Fills its parent. */
@@ -21,15 +22,18 @@ export function VideoPlayer({
         ({ error }) => error && onError?.(),
     )
 
+    // The system pauses it in the background, and without controls nobody could start it again.
+    const isAppActive = useIsAppActive()
+    const shouldPlay = isPlaying && (hasControls || isAppActive)
     useEffect(() => {
-        if (isPlaying) player.play()
+        if (shouldPlay) player.play()
         else player.pause()
-    }, [player, isPlaying])
+    }, [player, shouldPlay])
 
     return (
         <VideoView
             player={player}
-            aria-label={label}
+            accessibilityLabel={label}
             nativeControls={hasControls}
             contentFit="contain"
             // Android's default surface does not move with a carousel.
