@@ -8,7 +8,10 @@ import { writeBackup } from "../platform/backup/write"
 import { systemClock } from "../platform/clock"
 import type { Context } from "../platform/context"
 import { embeddedFolder } from "../platform/database/embedded"
-import { openDatabase } from "../platform/database/open"
+import {
+    connectDatabase,
+    requireSchemaOfRelease,
+} from "../platform/database/open"
 import { OperatorError } from "../platform/errors"
 import { createLog } from "../platform/log"
 import type { Settings } from "../platform/settings"
@@ -61,13 +64,13 @@ function printProgress(): Progress {
 /** The database is not claimed, so these commands serve demo and real data alike. */
 async function withData(
     settings: Settings,
-    options: { mayMigrate: boolean },
+    migrationCount: number,
     work: (data: Data) => Promise<Totals>,
 ): Promise<Totals> {
-    const { db, close } = await openDatabase(
+    const { db, close } = await connectDatabase(
         settings,
         createLog(settings),
-        options,
+        migrationCount,
     )
     try {
         return await work({ db, storage: await openStorage(settings) })
@@ -89,19 +92,16 @@ export async function backupCommand(
             `There is no database in ${settings.DATA_DIR}. Check --data and DATABASE_URL.`,
         )
     }
-    // A backup made just after installing a release must still lead back to the old one.
-    const totals = await withData(
-        settings,
-        { mayMigrate: false },
-        async (data) => {
-            await requireOwnStore(data, settings)
-            return writeBackup(
-                { ...data, clock: systemClock },
-                file,
-                printProgress(),
-            )
-        },
-    )
+    // No migration: a backup made just after an install must still lead back.
+    const totals = await withData(settings, 0, async (data) => {
+        await requireSchemaOfRelease(data.db, settings)
+        await requireOwnStore(data, settings)
+        return writeBackup(
+            { ...data, clock: systemClock },
+            file,
+            printProgress(),
+        )
+    })
     console.log(`Saved ${inWords(totals)} to ${file}.`)
     console.log("A real installation's secret is not inside. Keep it safe too.")
 }
@@ -112,7 +112,7 @@ export async function restoreCommand(
 ): Promise<void> {
     const settings = realSettings(flags)
     const manifest = await checkBackup(file, settings, printProgress())
-    const totals = await withData(settings, { mayMigrate: true }, (data) =>
+    const totals = await withData(settings, manifest.schema.length, (data) =>
         restoreBackup(data, file, manifest, printProgress()),
     )
     console.log(

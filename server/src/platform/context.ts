@@ -1,7 +1,11 @@
 import type { Logger } from "pino"
 import { type Bus, openBus } from "./bus"
 import { type Clock, systemClock } from "./clock"
-import { claimDatabase, openDatabase } from "./database/open"
+import {
+    claimDatabase,
+    connectDatabase,
+    requireSchemaOfRelease,
+} from "./database/open"
 import type { Database, Db } from "./database/types"
 import { createHooks, type Hooks } from "./hooks"
 import { createLog } from "./log"
@@ -31,8 +35,9 @@ export async function openContext(
     clock: Clock = systemClock,
 ): Promise<Context> {
     const log = createLog(settings)
-    const database = await openDatabase(settings, log)
+    const database = await connectDatabase(settings, log)
     try {
+        await requireSchemaOfRelease(database.db, settings)
         const keyFor = await claimDatabase(database.db, settings)
         return {
             ...createMessengers(settings, log),

@@ -7,8 +7,12 @@ const BUNDLE = resolve(import.meta.dirname, "../../dist/bin/avalado.js")
 const KEPT_CHARACTERS = 200_000
 
 /** The built `avalado` command as a process of its own, with only the given settings. */
-export function launch(args: string[], environment: Environment = {}) {
-    const child = spawn(process.execPath, [BUNDLE, ...args], {
+export function launch(
+    args: string[],
+    environment: Environment = {},
+    bundle = BUNDLE,
+) {
+    const child = spawn(process.execPath, [bundle, ...args], {
         env: environment,
         stdio: ["ignore", "pipe", "pipe"],
     })

@@ -11,7 +11,7 @@ export const SAFE_KEY = /^\w[\w.-]*(\/\w[\w.-]*)*$/
 export const manifestSchema = z.object({
     format: z.literal("avalado-backup-1"),
     createdAt: z.string(),
-    schema: z.array(z.string()),
+    schema: z.array(z.string()).nonempty(),
     /** Null for a demo, whose secret is in its rows. */
     secretPrint: z.string().nullable(),
     /** The last value that each used sequence gave. */

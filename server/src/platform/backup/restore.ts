@@ -5,7 +5,12 @@ import { createGunzip } from "node:zlib"
 import { sql } from "drizzle-orm"
 import { extract } from "tar-stream"
 import type { Context } from "../context"
-import { schemaOfRelease } from "../database/open"
+import {
+    migrate,
+    migrationsOfRelease,
+    readSchema,
+    schemaOfRelease,
+} from "../database/migrations"
 import { rowsOf } from "../database/queries"
 import type { Db } from "../database/types"
 import { OperatorError } from "../errors"
@@ -64,9 +69,10 @@ export async function checkBackup(
     for await (last of readEntries(file)) {
         if (!manifest) {
             manifest = parseManifest(file, last.content)
-            if (manifest.schema.join() !== schemaOfRelease().join()) {
+            const known = schemaOfRelease()
+            if (manifest.schema.some((hash, at) => hash !== known[at])) {
                 throw new OperatorError(
-                    "Another release made this backup. Restore it with that release, then upgrade.",
+                    "A later release made this backup. Install that release to restore it.",
                 )
             }
             if (manifest.secretPrint)
@@ -80,7 +86,7 @@ export async function checkBackup(
     return manifest
 }
 
-async function requireEmpty(tx: Db): Promise<void> {
+async function requireEmpty(tx: Db, manifest: Manifest): Promise<void> {
     await tx.execute(sql`lock table users`)
     const accounts = await rowsOf(tx, sql`select 1 from users limit 1`)
     if (accounts.length > 0) {
@@ -88,9 +94,17 @@ async function requireEmpty(tx: Db): Promise<void> {
             "This database already has accounts. Restore into a new database or data folder.",
         )
     }
+    if ((await readSchema(tx)).join() !== manifest.schema.join()) {
+        throw new OperatorError(
+            "This database's tables are newer than the backup. Restore into a new database or data folder.",
+        )
+    }
 }
 
-/** One transaction: after a failure the database is still empty, and it can be run again. */
+/**
+ * Give it a database migrated as far as the backup. It loads in one transaction,
+ * so it can be run again after a failure, and then upgrades as a start would.
+ */
 export async function restoreBackup(
     { db, storage }: Pick<Context, "db" | "storage">,
     file: string,
@@ -99,7 +113,7 @@ export async function restoreBackup(
 ): Promise<Totals> {
     const totals = { rows: 0, files: 0 }
     await db.transaction(async (tx) => {
-        await requireEmpty(tx)
+        await requireEmpty(tx, manifest)
         const tables = await listTables(tx)
         async function load({ name, content }: Entry): Promise<void> {
             const [kind, ...path] = name.split("/")
@@ -121,5 +135,6 @@ export async function restoreBackup(
         })
         await writeSequences(tx, manifest.sequences)
     })
+    await migrate(db, migrationsOfRelease())
     return totals
 }

@@ -1,9 +1,6 @@
 import { mkdirSync } from "node:fs"
-import { sql } from "drizzle-orm"
-import { readMigrationFiles } from "drizzle-orm/migrator"
 import type { Logger } from "pino"
 import { OperatorError } from "../errors"
-import { MIGRATIONS_FOLDER } from "../paths"
 import {
     type KeyFor,
     keysFrom,
@@ -15,53 +12,40 @@ import {
 import type { Settings } from "../settings"
 import { installation } from "../tables"
 import { openEmbedded } from "./embedded"
+import { migrationsOfRelease, readSchema, schemaOfRelease } from "./migrations"
 import { openPostgres } from "./postgres"
-import { lockName, rowsOf } from "./queries"
+import { lockName } from "./queries"
 import type { Database, Db } from "./types"
 
-/** Names this release's tables, by the hashes of its migrations. */
-export function schemaOfRelease(): string[] {
-    return readMigrationFiles({ migrationsFolder: MIGRATIONS_FOLDER }).map(
-        ({ hash }) => hash,
-    )
-}
-
-async function readSchema(db: Db): Promise<string[]> {
-    const tables = await rowsOf(
-        db,
-        sql`select from pg_tables where schemaname = 'drizzle'`,
-    )
-    if (tables.length === 0) return []
-    const applied = await rowsOf<{ hash: string }>(
-        db,
-        sql`select hash from drizzle.__drizzle_migrations order by id`,
-    )
-    return applied.map(({ hash }) => hash)
-}
-
-function explainSchema(applied: string[], settings: Settings): string {
-    if (applied.length === 0) {
-        return "This database holds no Avalado data. Check --data and DATABASE_URL."
-    }
-    return settings.mode === "demo"
-        ? `This demo's data comes from another release. Remove ${settings.DATABASE_URL ? "its database" : settings.DATA_DIR} to start afresh.`
-        : "Another release has migrated this database. Run that release, or restore a backup made with this one."
-}
-
-/** Migrates it, and refuses one whose tables are then not this release's. */
-export async function openDatabase(
+/** Applies this release's migrations, or only so many of them. */
+export function connectDatabase(
     settings: Settings,
     log: Logger,
-    { mayMigrate = true }: { mayMigrate?: boolean } = {},
+    migrationCount?: number,
 ): Promise<Database> {
     mkdirSync(settings.DATA_DIR, { recursive: true, mode: 0o700 })
-    const database = await (settings.DATABASE_URL
-        ? openPostgres(settings.DATABASE_URL, log, mayMigrate)
-        : openEmbedded(settings.DATA_DIR, mayMigrate))
-    const applied = await readSchema(database.db)
-    if (applied.join() === schemaOfRelease().join()) return database
-    await database.close()
-    throw new OperatorError(explainSchema(applied, settings))
+    const migrations = migrationsOfRelease().slice(0, migrationCount)
+    return settings.DATABASE_URL
+        ? openPostgres(settings.DATABASE_URL, log, migrations)
+        : openEmbedded(settings.DATA_DIR, migrations)
+}
+
+export async function requireSchemaOfRelease(
+    db: Db,
+    settings: Settings,
+): Promise<void> {
+    const applied = await readSchema(db)
+    if (applied.join() === schemaOfRelease().join()) return
+    if (applied.length === 0) {
+        throw new OperatorError(
+            "This database holds no Avalado data. Check --data and DATABASE_URL.",
+        )
+    }
+    throw new OperatorError(
+        settings.mode === "demo"
+            ? `This demo's data comes from another release. Remove ${settings.DATABASE_URL ? "its database" : settings.DATA_DIR} to start afresh.`
+            : "Another release has migrated this database. Run that release, or restore a backup made with this one.",
+    )
 }
 
 /** Marks a new database, and refuses one of the other mode or another secret. */
