@@ -1,8 +1,5 @@
-import { register } from "node:module"
 import { defineConfig } from "@playwright/test"
 import { LAUNCH_OPTIONS, PHONE } from "./e2e/support/browser"
-
-register("./e2e/support/jsonModules.js", import.meta.url)
 
 export default defineConfig({
     testDir: "e2e",

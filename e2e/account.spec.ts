@@ -190,3 +190,26 @@ test("theme and language outlast a sign-out, and the account's data does not", a
     )
     expect(await accountKeys()).toEqual([])
 })
+
+test("a wrong code is typed over, and a double tap on Continue does not skip the role", async ({
+    open,
+}) => {
+    const page = await open(null)
+    await page.getByRole("radio", { name: "Phone" }).click()
+    await page.getByLabel("Mobile number").fill("999 765 4321")
+    await page.keyboard.press("Enter")
+    await page.getByLabel(/Enter the code/).pressSequentially("654321")
+    await expect(page.getByRole("alert")).toBeVisible()
+    await page.keyboard.type("123456")
+
+    await page.getByLabel("Name").fill("Ana López")
+    await page.getByLabel("Date of birth").fill("1990-05-17")
+    await page.getByRole("checkbox").click()
+    await page.getByRole("button", { name: "Continue" }).click()
+    const role = page.getByRole("radio", { name: /I am a professional/ })
+    await expect(role).toBeVisible()
+    await page.mouse.down({ clickCount: 2 })
+    await page.mouse.up({ clickCount: 2 })
+    await role.click()
+    await expect(role).toBeChecked()
+})

@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test"
+import type { Page, Route } from "@playwright/test"
 import { list, verified } from "../server/src/search/testing/fixtures"
 import { createClient, expect, test } from "./support/fixtures"
 
@@ -34,7 +34,6 @@ const button = (page: Page, name: string | RegExp) =>
 const toggle = (page: Page) =>
     page.getByRole("switch", { name: "Verified only" })
 
-/** Rows are recycled, so their order in the page says nothing. */
 async function expectPeople(page: Page, ...names: string[]) {
     const rows = page.getByTestId("search-result").filter({ visible: true })
     await expect(rows).toHaveCount(names.length)
@@ -159,4 +158,76 @@ test("a late page of the old search is dropped when the city changes", async ({
     await release!()
     await expectPeople(page, "Uno", "Dos")
     await expect(page.getByText("Uno Olaguíbel")).toBeInViewport()
+})
+
+test("the page holds the results in the order shown", async ({
+    server,
+    open,
+}) => {
+    const page = await open(
+        await createClient(server),
+        "search?q=saul zubizarreta",
+    )
+    await expectPeople(page, "Saúl")
+    await box(page).fill("zubizarreta")
+    await expectPeople(page, "Irma", "Saúl", "Nora", "Hugo")
+    const tops = await page
+        .getByTestId("search-result")
+        .evaluateAll((rows) =>
+            rows.map((row) => row.getBoundingClientRect().top),
+        )
+    expect(tops).toEqual([...tops].sort((a, b) => a - b))
+})
+
+test("text typed just before opening a result is there on coming back, with the focus", async ({
+    server,
+    open,
+}) => {
+    const page = await open(await createClient(server), "search?q=zubizarreta")
+    await box(page).fill("zubizarreta nora")
+    await expectPeople(page, "Nora")
+    await button(page, /Nora Zubizarreta/).click()
+    await expect(page).toHaveURL(/\/pro\//)
+    await expect(page.getByRole("main")).toBeFocused()
+    await page.goBack()
+    await expect(box(page)).toHaveValue("zubizarreta nora")
+    await expect(button(page, /Nora Zubizarreta/)).toBeFocused()
+})
+
+test("a slow search shows a spinner, and a failed one offers Retry", async ({
+    server,
+    open,
+}) => {
+    const page = await open(await createClient(server), "search?q=zubizarreta")
+    await expectPeople(page, "Irma", "Saúl", "Nora", "Hugo")
+    const held = new Promise<Route>((hold) =>
+        page.route(/verified=true/, hold, { times: 1 }),
+    )
+    const place = await toggle(page).boundingBox()
+    await toggle(page).click()
+    await expect(page.getByRole("progressbar")).toBeVisible()
+    expect((await toggle(page).boundingBox())?.y).toBe(place?.y)
+
+    await (await held).abort()
+    await expectPeople(page)
+    await button(page, "Retry").click()
+    await expectPeople(page, "Irma", "Hugo")
+})
+
+test("Enter in the city picker takes the first place, unless it has a namesake", async ({
+    server,
+    open,
+}) => {
+    const page = await open(await createClient(server), "search?q=zubizarreta")
+    await button(page, "Choose a city").click()
+    const place = page.getByRole("dialog").getByRole("searchbox")
+    await place.fill("benito juarez")
+    await expect(
+        page.getByRole("radio", { name: /^Benito Juárez/ }).nth(1),
+    ).toBeVisible()
+    await place.press("Enter")
+    await place.fill("tizimin")
+    await expect(page.getByRole("radio").first()).toContainText("Tizimín")
+    await place.press("Enter")
+    await expectPeople(page, "Nora")
 })

@@ -1,3 +1,4 @@
+import { accountApi } from "@avalado/contract/accounts/endpoints"
 import {
     createClient,
     createProfessional,
@@ -98,4 +99,44 @@ test("a screen that fails to download can be tried again", async ({
 
     await page.getByRole("button", { name: "Retry" }).click()
     await expect(page.getByRole("heading", { name: "Settings" })).toBeVisible()
+})
+
+test("a double tap does not press what its first tap uncovers", async ({
+    server,
+    open,
+}) => {
+    const page = await open(await createClient(server), "search")
+    const sheet = page.getByRole("dialog")
+    await page.getByRole("button", { name: "Filters" }).dblclick({ delay: 60 })
+    await expect(sheet.getByRole("switch")).toBeVisible()
+
+    await page.mouse.click(100, 20)
+    await expect(sheet).toBeHidden()
+})
+
+test("the browser's Back leaves no sheet over the next screen", async ({
+    server,
+    open,
+}) => {
+    const page = await open(await createClient(server))
+    await page.getByRole("tab", { name: "Search" }).click()
+    await page.getByRole("button", { name: "Filters" }).click()
+    await expect(page.getByRole("dialog")).toBeVisible()
+    await page.goBack()
+    await expect(page.getByRole("dialog")).toBeHidden()
+})
+
+test("Welcome says when the server is away, and recovers", async ({
+    open,
+    page,
+}) => {
+    await page.route(
+        (url) => url.pathname === accountApi.serverInfo.path,
+        (route) => route.abort(),
+        { times: 1 },
+    )
+    await open(null)
+    await page.getByRole("button", { name: "Retry" }).click()
+    await page.getByRole("radio", { name: "Phone" }).click()
+    await expect(page.getByLabel("Mobile number")).toBeVisible()
 })

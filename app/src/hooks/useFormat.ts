@@ -1,8 +1,8 @@
-import { useMemo } from "react"
 import { createFormat, type Format } from "../utils/format"
 import { useLanguage } from "./useLanguage"
 
+const FORMATS = { es: createFormat("es"), en: createFormat("en") }
+
 export function useFormat(): Format {
-    const language = useLanguage()
-    return useMemo(() => createFormat(language), [language])
+    return FORMATS[useLanguage()]
 }

@@ -131,5 +131,5 @@ const useStyles = createStyles(({ colors }) => ({
         height: 3,
         backgroundColor: colors.accent,
     },
-    count: { position: "absolute", top: 4, left: "54%" },
+    count: { position: "absolute", top: 3, right: "50%", marginRight: -26 },
 }))

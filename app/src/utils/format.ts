@@ -54,6 +54,8 @@ export function capitalize(text: string): string {
 // parseISO reads a date without a time as local; `new Date` would read it as UTC.
 export function createFormat(language: Language): Format {
     const locale = LOCALES[language]
+    // By decimals. Making one costs far more than using it.
+    const numbers: Intl.NumberFormat[] = []
     const format: Format = {
         date: (value, style = "medium") =>
             parseISO(value).toLocaleDateString(locale, DATE_STYLES[style]),
@@ -81,10 +83,10 @@ export function createFormat(language: Language): Format {
                 minimumFractionDigits: Number.isInteger(pesos) ? 0 : 2,
             }),
         number: (value, decimals = 0) =>
-            value.toLocaleString(locale, {
+            (numbers[decimals] ??= new Intl.NumberFormat(locale, {
                 minimumFractionDigits: decimals,
                 maximumFractionDigits: decimals,
-            }),
+            })).format(value),
         duration(minutes) {
             const [hours, rest] = [Math.floor(minutes / 60), minutes % 60]
             if (hours === 0) return `${rest} min`

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { Platform, StyleSheet, Text, type TextProps } from "react-native"
 import { TEXT_SCALE } from "../../config/theme/fonts"
 import type { ColorName } from "../../config/theme/palettes"
@@ -8,7 +8,8 @@ import {
     type TextVariant,
     TYPE,
 } from "../../config/theme/tokens"
-import { useTheme } from "../../hooks/useTheme"
+import { createStyles } from "../../hooks/useTheme"
+import { styleEach } from "../../utils/styleEach"
 
 export interface AppTextProps extends TextProps {
     /** `title` and `heading` are announced as headings. */
@@ -22,7 +23,9 @@ export interface AppTextProps extends TextProps {
 /** Titles are large already, so they grow less than other text. */
 export const MOST_TITLE_SCALE = 1.4
 
-export function AppText({
+const HEADINGS: TextVariant[] = ["title", "subtitle", "heading"]
+
+export const AppText = memo(function AppText({
     variant = "body",
     color = "text",
     weight,
@@ -31,33 +34,43 @@ export function AppText({
     style,
     ...rest
 }: AppTextProps): ReactElement {
-    const { colors } = useTheme()
-    const type = TYPE[variant]
+    const inks = useInks()
     const mostScale =
         maxFontSizeMultiplier ?? (variant === "title" ? MOST_TITLE_SCALE : 2)
     // Browsers ignore maxFontSizeMultiplier.
-    const excess = Math.max(1, TEXT_SCALE / mostScale)
-    const look = {
-        fontFamily: weight ? FONTS[weight] : type.fontFamily,
-        fontSize: type.fontSize / excess,
-        lineHeight: type.lineHeight / excess,
-        color: colors[color],
-        textAlign: align,
+    const excess = TEXT_SCALE / mostScale
+    const capped = excess > 1 && {
+        fontSize: TYPE[variant].fontSize / excess,
+        lineHeight: TYPE[variant].lineHeight / excess,
     }
     return (
         <Text
-            role={
-                ["title", "subtitle", "heading"].includes(variant)
-                    ? "heading"
-                    : undefined
-            }
+            role={HEADINGS.includes(variant) ? "heading" : undefined}
             {...(variant === "heading" && { "aria-level": 2 })}
             maxFontSizeMultiplier={mostScale}
-            style={[styles.wrapping, look, style]}
+            style={[
+                styles.wrapping,
+                VARIANTS[variant],
+                inks[color],
+                weight && WEIGHTS[weight],
+                align && ALIGNMENTS[align],
+                capped,
+                style,
+            ]}
             {...rest}
         />
     )
-}
+})
+
+const VARIANTS = StyleSheet.create(TYPE)
+const WEIGHTS = styleEach(FONTS, (fontFamily) => ({ fontFamily }))
+const ALIGNMENTS = styleEach(
+    { left: "left", center: "center", right: "right" } as const,
+    (textAlign) => ({ textAlign }),
+)
+const useInks = createStyles(({ colors }) =>
+    styleEach(colors, (color) => ({ color })),
+)
 
 const styles = StyleSheet.create({
     // Text in a row wraps, and a long word breaks, where the default would push it off the screen.

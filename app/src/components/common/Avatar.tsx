@@ -1,5 +1,5 @@
 import { Image } from "expo-image"
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { RADIUS } from "../../config/theme/tokens"
 import { createStyles } from "../../hooks/useTheme"
@@ -27,7 +27,11 @@ function initialsOf(name: string): string {
         .toUpperCase()
 }
 
-export function Avatar({ name, path, size = 48 }: AvatarProps): ReactElement {
+export const Avatar = memo(function Avatar({
+    name,
+    path,
+    size = 48,
+}: AvatarProps): ReactElement {
     const styles = useStyles()
     const initials = initialsOf(name ?? "")
     const disc = { width: size, height: size }
@@ -56,7 +60,7 @@ export function Avatar({ name, path, size = 48 }: AvatarProps): ReactElement {
             )}
         </View>
     )
-}
+})
 
 const useStyles = createStyles(({ colors }) => ({
     disc: {

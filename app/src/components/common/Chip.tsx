@@ -55,7 +55,7 @@ export function Chip({
                         color={isTinted ? ink : "muted"}
                     />
                 )}
-                <AppText variant="label" color={ink}>
+                <AppText variant={onRemove ? "caption" : "label"} color={ink}>
                     {label}
                 </AppText>
                 {onRemove && <Icon name="close" size={16} color={ink} />}
@@ -85,5 +85,5 @@ const useStyles = createStyles(({ colors, washes }) => ({
         borderColor: colors.outline,
     },
     tinted: { borderColor: colors.accent, backgroundColor: washes.accent },
-    slim: { minHeight: 28, paddingRight: SPACE.sm },
+    slim: { minHeight: 28, gap: SPACE.xs, paddingLeft: 10, paddingRight: 6 },
 }))

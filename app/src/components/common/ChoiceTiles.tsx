@@ -7,6 +7,7 @@ import { AppText } from "./AppText"
 import { FieldFrame, type FieldProps } from "./FieldFrame"
 import { Icon } from "./Icon"
 import type { Option } from "./Option"
+import { SelectedEdge } from "./SelectedEdge"
 import { Stack } from "./Stack"
 import { Touchable } from "./Touchable"
 
@@ -50,9 +51,7 @@ export function ChoiceTiles<Value extends string | number | boolean>({
                                 option.value === value && styles.chosen,
                             ]}
                         >
-                            {option.value === value && (
-                                <View style={styles.edge} />
-                            )}
+                            {option.value === value && <SelectedEdge />}
                             {option.icon && (
                                 <Icon
                                     name={option.icon}
@@ -106,12 +105,4 @@ const useStyles = createStyles(({ colors }) => ({
         overflow: "hidden",
     },
     chosen: { borderColor: colors.accent, backgroundColor: colors.tint },
-    edge: {
-        position: "absolute",
-        top: 0,
-        bottom: 0,
-        left: 0,
-        width: 4,
-        backgroundColor: colors.accent,
-    },
 }))

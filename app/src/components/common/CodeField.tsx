@@ -8,7 +8,8 @@ import { FieldFrame, type FieldProps } from "./FieldFrame"
 
 interface CodeFieldProps extends FieldProps<string> {
     autoFocus?: boolean
-    onSubmitEditing?: () => void
+    /** Runs at the last digit, and on Enter. */
+    onComplete: () => void
 }
 
 /**
@@ -20,7 +21,7 @@ export function CodeField({
     onChange,
     focusRef,
     autoFocus,
-    onSubmitEditing,
+    onComplete,
     isDisabled,
     ...frame
 }: CodeFieldProps): ReactElement {
@@ -35,11 +36,16 @@ export function CodeField({
 
     function enter(text: string): void {
         const digits = text.replace(/\D/g, "")
-        // A whole code pasted after some digits replaces them.
-        const isPasted = digits.length - value.length >= CODE_LENGTH
-        const code = isPasted ? digits.slice(value.length) : digits
-        if (code.slice(0, CODE_LENGTH) !== value)
-            onChange(code.slice(0, CODE_LENGTH))
+        // A whole code pasted after some digits replaces them, and so does typing on after a full one.
+        const added = digits.length - value.length
+        const isNew =
+            added >= CODE_LENGTH || (added > 0 && value.length === CODE_LENGTH)
+        const code = digits
+            .slice(isNew ? value.length : 0)
+            .slice(0, CODE_LENGTH)
+        if (code === value) return
+        onChange(code)
+        if (code.length === CODE_LENGTH) onComplete()
     }
 
     return (
@@ -67,7 +73,7 @@ export function CodeField({
                     onChangeText={enter}
                     onFocus={() => setIsFocused(true)}
                     onBlur={() => setIsFocused(false)}
-                    onSubmitEditing={onSubmitEditing}
+                    onSubmitEditing={onComplete}
                     autoFocus={autoFocus}
                     readOnly={isDisabled}
                     inputMode="numeric"

@@ -1,5 +1,5 @@
 import type { MaterialDesignIconsIconName } from "@react-native-vector-icons/material-design-icons"
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import type { StyleProp, TextStyle } from "react-native"
 import type { ColorName } from "../../config/theme/palettes"
 import { useTheme } from "../../hooks/useTheme"
@@ -16,7 +16,7 @@ interface IconProps {
     style?: StyleProp<TextStyle>
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
     name,
     size = 24,
     color = "accent",
@@ -35,4 +35,4 @@ export function Icon({
             aria-hidden={!label}
         />
     )
-}
+})

@@ -4,6 +4,7 @@ import { SIZE, SPACE } from "../../config/theme/tokens"
 import type { PressHandler } from "../../hooks/usePress"
 import { createStyles } from "../../hooks/useTheme"
 import { AppText } from "./AppText"
+import { SelectedEdge } from "./SelectedEdge"
 import { Stack } from "./Stack"
 import { Touchable } from "./Touchable"
 
@@ -82,7 +83,7 @@ export function ListRow({
                 <View style={bodyStyle}>{content}</View>
             )}
             {action}
-            {isSelected && <View style={styles.edge} />}
+            {isSelected && <SelectedEdge />}
         </View>
     )
 }
@@ -107,12 +108,4 @@ const useStyles = createStyles(({ colors }) => ({
     inset: { paddingHorizontal: SPACE.side },
     indented: { paddingHorizontal: SPACE.ms },
     selected: { backgroundColor: colors.tint },
-    edge: {
-        position: "absolute",
-        top: 0,
-        bottom: 0,
-        left: 0,
-        width: 4,
-        backgroundColor: colors.accent,
-    },
 }))

@@ -1,8 +1,4 @@
-import {
-    FlashList,
-    type FlashListProps,
-    type FlashListRef,
-} from "@shopify/flash-list"
+import type { FlashListProps, FlashListRef } from "@shopify/flash-list"
 import type { ReactElement, Ref } from "react"
 import { Platform, RefreshControl, StyleSheet, View } from "react-native"
 import { SPACE } from "../../config/theme/tokens"
@@ -11,15 +7,17 @@ import type { PagedQuery } from "../../hooks/usePagedQuery"
 import { usePress } from "../../hooks/usePress"
 import { useTheme } from "../../hooks/useTheme"
 import { ErrorState } from "./ErrorState"
+import { LongList } from "./LongList"
 import { SCROLL_PROPS } from "./scrollProps"
 import { Spinner } from "./Spinner"
+import { WaitingVeil } from "./WaitingVeil"
 
-interface PagedListProps<Item, Response> extends Omit<
+interface PagedListProps<Item, Response> extends Pick<
     FlashListProps<Item>,
-    "data" | "renderItem" | "keyExtractor"
+    "contentContainerStyle" | "getItemType"
 > {
     query: PagedQuery<Item, Response>
-    keyOf: (item: Item) => string
+    keyOf: (item: Item, index: number) => string
     renderItem: (item: Item, index: number) => ReactElement | null
     /** Scrolls with the rows. */
     header?: ReactElement
@@ -70,69 +68,69 @@ export function PagedList<Item, Response>({
     function renderEmpty(): ReactElement {
         if (query.error)
             return <ErrorState error={query.error} onRetry={query.refetch} />
-        return query.isPending || query.isPlaceholderData ? <Spinner /> : empty
+        return query.isPending ? <Spinner /> : empty
     }
 
     return (
-        <FlashList
-            {...SCROLL_PROPS}
-            ref={listRef}
-            data={query.items}
-            keyExtractor={keyOf}
-            renderItem={({ item, index }) => renderItem(item, index)}
-            onEndReached={loadMore}
-            onEndReachedThreshold={1}
-            keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
-            maintainVisibleContentPosition={KEEP_AT_TOP}
-            contentContainerStyle={StyleSheet.flatten([
-                styles.content,
-                !isFlush && styles.inset,
-                contentContainerStyle,
-            ])}
-            refreshControl={
-                Platform.OS === "web" ? undefined : (
-                    <RefreshControl
-                        refreshing={refresh.isBusy}
-                        onRefresh={refresh.press}
-                        tintColor={colors.accent}
-                        colors={[colors.fill]}
-                    />
-                )
-            }
-            ListHeaderComponent={
-                <>
-                    {header}
-                    {isStale && (
-                        <ErrorState
-                            isInline
-                            error={query.error}
-                            onRetry={query.refetch}
+        <View style={styles.frame}>
+            <LongList
+                {...SCROLL_PROPS}
+                ref={listRef}
+                data={query.items}
+                keyExtractor={keyOf}
+                renderItem={({ item, index }) => renderItem(item, index)}
+                onEndReached={loadMore}
+                onEndReachedThreshold={1}
+                keyboardDismissMode={Platform.OS === "web" ? "none" : "on-drag"}
+                contentContainerStyle={StyleSheet.flatten([
+                    styles.content,
+                    !isFlush && styles.inset,
+                    contentContainerStyle,
+                ])}
+                refreshControl={
+                    Platform.OS === "web" ? undefined : (
+                        <RefreshControl
+                            refreshing={refresh.isBusy}
+                            onRefresh={refresh.press}
+                            tintColor={colors.accent}
+                            colors={[colors.fill]}
                         />
-                    )}
-                </>
-            }
-            ListEmptyComponent={renderEmpty()}
-            ListFooterComponent={
-                <View style={styles.footer}>
-                    {query.isFetchingNextPage && <Spinner isInline />}
-                    {query.isFetchNextPageError && (
-                        <ErrorState
-                            isInline
-                            error={query.error}
-                            onRetry={() => query.fetchNextPage()}
-                        />
-                    )}
-                </View>
-            }
-            {...rest}
-        />
+                    )
+                }
+                ListHeaderComponent={
+                    <>
+                        {header}
+                        {isStale && (
+                            <ErrorState
+                                isInline
+                                error={query.error}
+                                onRetry={query.refetch}
+                            />
+                        )}
+                    </>
+                }
+                ListEmptyComponent={renderEmpty()}
+                ListFooterComponent={
+                    <View style={styles.footer}>
+                        {query.isFetchingNextPage && <Spinner isInline />}
+                        {query.isFetchNextPageError && (
+                            <ErrorState
+                                isInline
+                                error={query.error}
+                                onRetry={() => query.fetchNextPage()}
+                            />
+                        )}
+                    </View>
+                }
+                {...rest}
+            />
+            {query.isPlaceholderData && <WaitingVeil />}
+        </View>
     )
 }
 
-// New rows at the top should come into view, not push the list down unseen.
-const KEEP_AT_TOP = { disabled: true }
-
 const styles = StyleSheet.create({
+    frame: { flex: 1 },
     content: { paddingBottom: SPACE.sm },
     inset: { paddingHorizontal: SPACE.side },
     footer: { paddingVertical: SPACE.md },

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { useFormat } from "../../hooks/useFormat"
 import { AppText } from "./AppText"
@@ -21,7 +21,7 @@ function iconFor(star: number, value: number): IconName {
     return value >= star - 0.75 ? "star-half-full" : "star-outline"
 }
 
-export function RatingStars({
+export const RatingStars = memo(function RatingStars({
     value,
     count,
     isCompact,
@@ -39,16 +39,20 @@ export function RatingStars({
             role="img"
             aria-label={count === undefined ? label : `${label} (${count})`}
         >
-            <Row gap="none">
-                {(isCompact ? [0] : STARS).map((star) => (
-                    <Icon
-                        key={star}
-                        name={iconFor(star, value)}
-                        size={size}
-                        color="star"
-                    />
-                ))}
-            </Row>
+            {isCompact ? (
+                <Icon name="star" size={size} color="star" />
+            ) : (
+                <Row gap="none">
+                    {STARS.map((star) => (
+                        <Icon
+                            key={star}
+                            name={iconFor(star, value)}
+                            size={size}
+                            color="star"
+                        />
+                    ))}
+                </Row>
+            )}
             {(isCompact || count !== undefined) && (
                 <AppText variant="label">{format.number(value, 1)}</AppText>
             )}
@@ -59,4 +63,4 @@ export function RatingStars({
             )}
         </Row>
     )
-}
+})

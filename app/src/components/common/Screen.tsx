@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, type Ref, useEffect } from "react"
 import { KeyboardAvoidingView, ScrollView, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { SIZE, SPACE } from "../../config/theme/tokens"
+import { useScreenFocus } from "../../hooks/useScreenFocus"
 import { createStyles } from "../../hooks/useTheme"
 import { OfflineBanner } from "./OfflineBanner"
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader"
@@ -42,6 +43,7 @@ export function Screen({
     const styles = useStyles()
     const navigation = useNavigation()
     const insets = useSafeAreaInsets()
+    const focusRef = useScreenFocus()
     const isTab = navigation.getState()?.type === "tab"
     const { title } = header
 
@@ -57,7 +59,7 @@ export function Screen({
     const banner = <OfflineBanner message={offlineMessage} />
 
     return (
-        <View role="main" style={[styles.page, safeArea]}>
+        <View ref={focusRef} role="main" style={[styles.page, safeArea]}>
             <KeyboardAvoidingView behavior="padding" style={styles.fill}>
                 {!isHeaderless && (
                     <View style={column}>

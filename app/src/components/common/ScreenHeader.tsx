@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from "react"
-import { StyleSheet, useWindowDimensions } from "react-native"
+import { useWindowDimensions } from "react-native"
 import { TEXT_SCALE } from "../../config/theme/fonts"
 import { SIZE, SPACE, TYPE } from "../../config/theme/tokens"
+import { createStyles } from "../../hooks/useTheme"
 import { AppText, MOST_TITLE_SCALE } from "./AppText"
 import { BackButton, useHasBack } from "./BackButton"
 import { Row } from "./Row"
@@ -13,7 +14,7 @@ const LETTER_WIDTH = 0.58
 export interface ScreenHeaderProps {
     title: string
     subtitle?: string
-    /** Between Back and the title, such as an avatar. */
+    /** Between Back and the title, such as an avatar. The title is then a name: smaller, and over a hairline. */
     leading?: ReactNode
     actions?: ReactNode
 }
@@ -24,7 +25,9 @@ export function ScreenHeader({
     leading,
     actions,
 }: ScreenHeaderProps): ReactElement {
-    const variant = useHasBack() ? "subtitle" : "title"
+    const styles = useStyles()
+    const size = useHasBack() ? "subtitle" : "title"
+    const variant = leading ? "strong" : size
     const { fontScale, width } = useWindowDimensions()
     // The actions move to a line of their own before a word of the title has to break.
     const scale =
@@ -37,19 +40,20 @@ export function ScreenHeader({
         ),
     }
     return (
-        <Row inset wrap style={styles.header}>
+        <Row inset wrap style={[styles.header, !!leading && styles.ruled]}>
             <BackButton style={styles.back} />
             {leading}
             <Stack grow gap="none" style={room}>
                 <AppText
                     variant={variant}
-                    numberOfLines={3}
+                    role="heading"
+                    numberOfLines={leading ? 2 : undefined}
                     maxFontSizeMultiplier={MOST_TITLE_SCALE}
                 >
                     {title}
                 </AppText>
                 {!!subtitle && (
-                    <AppText variant="small" color="muted" numberOfLines={1}>
+                    <AppText variant="small" color="muted" numberOfLines={2}>
                         {subtitle}
                     </AppText>
                 )}
@@ -63,14 +67,15 @@ export function ScreenHeader({
     )
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
     header: {
         minHeight: SIZE.tabBar + SPACE.xs,
         alignContent: "center",
         rowGap: 0,
         paddingVertical: SPACE.sm,
     },
+    ruled: { borderBottomWidth: 1, borderColor: colors.hairline },
     // Pulls the icons, not their 44-wide targets, into line with the margins.
     back: { marginLeft: -10, marginRight: -SPACE.xs },
     actions: { maxWidth: "100%", marginLeft: "auto", marginRight: -SPACE.sm },
-})
+}))

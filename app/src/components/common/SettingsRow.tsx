@@ -64,6 +64,7 @@ export function SettingsRow({
                             {value}
                         </AppText>
                     )}
+                    {isSwitch && !hasIcons && <SwitchTrack isOn={isOn} />}
                 </Row>
                 {!!description && (
                     <AppText variant="small" color="muted">
@@ -72,7 +73,7 @@ export function SettingsRow({
                 )}
             </Stack>
             <CountBadge count={count} />
-            {isSwitch && <SwitchTrack isOn={isOn} />}
+            {isSwitch && hasIcons && <SwitchTrack isOn={isOn} />}
             {hasIcons && !isSwitch && !isDestructive && (
                 <Icon name="chevron-right" size={20} color="muted" />
             )}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { SIZE, SPACE } from "../../config/theme/tokens"
+import { useOnLeave } from "../../hooks/useOnLeave"
 import { createStyles } from "../../hooks/useTheme"
 import { AppText } from "./AppText"
 import { IconButton } from "./IconButton"
@@ -38,6 +39,8 @@ export function Sheet({
 }: SheetProps): ReactElement {
     const { t } = useTranslation()
     const styles = useStyles()
+    // A link or the browser's Back can change the screen beneath an open sheet.
+    useOnLeave(() => isOpen && onClose())
     return (
         <SheetFrame
             label={title}

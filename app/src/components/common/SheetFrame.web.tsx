@@ -1,11 +1,12 @@
 import type { ReactElement } from "react"
-import { Modal, Pressable, StyleSheet, View } from "react-native"
+import { Modal, StyleSheet, View } from "react-native"
 import { RADIUS } from "../../config/theme/tokens"
 import { useIsWide } from "../../hooks/useIsWide"
 import { createStyles } from "../../hooks/useTheme"
 import { OverlayHost } from "./OverlayHost"
 import { Rise } from "./Rise"
 import type { SheetFrameProps } from "./SheetFrameProps"
+import { Touchable } from "./Touchable"
 
 export { ScrollView as SheetScroll } from "react-native"
 
@@ -32,7 +33,8 @@ export function SheetFrame({
                 >
                     {children}
                 </Rise>
-                <Pressable
+                <Touchable
+                    role="none"
                     aria-hidden
                     tabIndex={-1}
                     onPress={onClose}

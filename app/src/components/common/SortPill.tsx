@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { RADIUS, SIZE, SPACE } from "../../config/theme/tokens"
+import { useIsCramped } from "../../hooks/useTextRoom"
 import { createStyles } from "../../hooks/useTheme"
 import { AppText } from "./AppText"
 import { Icon } from "./Icon"
@@ -23,6 +24,7 @@ export function SortPill<Value extends string>({
     const { t } = useTranslation()
     const styles = useStyles()
     const [isOpen, setIsOpen] = useState(false)
+    const isCramped = useIsCramped()
     const label = options.find((option) => option.value === value)?.label
     return (
         <>
@@ -33,9 +35,11 @@ export function SortPill<Value extends string>({
             >
                 <View style={styles.pill}>
                     <Icon name="swap-vertical" size={18} />
-                    <AppText variant="label" numberOfLines={1}>
-                        {label}
-                    </AppText>
+                    {!isCramped && (
+                        <AppText variant="label" numberOfLines={1}>
+                            {label}
+                        </AppText>
+                    )}
                     <Icon name="chevron-down" size={18} color="muted" />
                 </View>
             </Touchable>

@@ -1,23 +1,17 @@
 import type { ReactElement } from "react"
-import { type FlexStyle, StyleSheet, View, type ViewProps } from "react-native"
+import { StyleSheet, View, type ViewProps } from "react-native"
 import { SPACE, type SpaceName } from "../../config/theme/tokens"
+import { styleEach } from "../../utils/styleEach"
 
 export interface StackProps extends ViewProps {
     gap?: SpaceName
-    align?: FlexStyle["alignItems"]
-    justify?: FlexStyle["justifyContent"]
+    align?: keyof typeof ALIGNMENTS
+    justify?: keyof typeof JUSTIFICATIONS
     /** Takes the room that its siblings leave. */
     grow?: boolean
     /** Adds the screen's side margins. */
     inset?: boolean
 }
-
-// In a browser, an inline gap would overrule a style sheet's rowGap or columnGap.
-const GAPS = StyleSheet.create(
-    Object.fromEntries(
-        Object.entries(SPACE).map(([name, gap]) => [name, { gap }]),
-    ),
-)
 
 export function Stack({
     gap = "md",
@@ -28,11 +22,37 @@ export function Stack({
     style,
     ...rest
 }: StackProps): ReactElement {
-    const layout = {
-        alignItems: align,
-        justifyContent: justify,
-        ...(grow && { flex: 1 }),
-        ...(inset && { paddingHorizontal: SPACE.side }),
-    }
-    return <View style={[GAPS[gap], layout, style]} {...rest} />
+    return (
+        <View
+            style={[
+                GAPS[gap],
+                align && ALIGNMENTS[align],
+                justify && JUSTIFICATIONS[justify],
+                grow && styles.grow,
+                inset && styles.inset,
+                style,
+            ]}
+            {...rest}
+        />
+    )
 }
+
+const GAPS = styleEach(SPACE, (gap) => ({ gap }))
+const ALIGNMENTS = StyleSheet.create({
+    "flex-start": { alignItems: "flex-start" },
+    center: { alignItems: "center" },
+    "flex-end": { alignItems: "flex-end" },
+    stretch: { alignItems: "stretch" },
+    baseline: { alignItems: "baseline" },
+})
+const JUSTIFICATIONS = StyleSheet.create({
+    "flex-start": { justifyContent: "flex-start" },
+    center: { justifyContent: "center" },
+    "flex-end": { justifyContent: "flex-end" },
+    "space-between": { justifyContent: "space-between" },
+    "space-around": { justifyContent: "space-around" },
+})
+const styles = StyleSheet.create({
+    grow: { flex: 1 },
+    inset: { paddingHorizontal: SPACE.side },
+})

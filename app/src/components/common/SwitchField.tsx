@@ -1,6 +1,7 @@
 import type { ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import { SIZE, SPACE } from "../../config/theme/tokens"
+import { useIsCramped } from "../../hooks/useTextRoom"
 import { AppText } from "./AppText"
 import { FieldFrame, type FieldProps } from "./FieldFrame"
 import { Stack } from "./Stack"
@@ -15,8 +16,9 @@ export function SwitchField({
     hint,
     isDisabled,
 }: FieldProps<boolean>): ReactElement {
+    const isCramped = useIsCramped()
     return (
-        <FieldFrame error={error}>
+        <FieldFrame error={error} hint={isCramped ? hint : undefined}>
             <Touchable
                 role="switch"
                 aria-checked={value}
@@ -28,7 +30,7 @@ export function SwitchField({
             >
                 <Stack grow gap="none">
                     <AppText weight="medium">{label}</AppText>
-                    {!!hint && (
+                    {!!hint && !isCramped && (
                         <AppText variant="small" color="muted">
                             {hint}
                         </AppText>

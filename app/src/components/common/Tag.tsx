@@ -1,4 +1,4 @@
-import type { ReactElement } from "react"
+import { memo, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { type Tone, TONE_INKS } from "../../config/theme/palettes"
 import { RADIUS, SPACE } from "../../config/theme/tokens"
@@ -13,7 +13,11 @@ interface TagProps {
 }
 
 /** Put tags in a `Row`, which keeps them as narrow as their text. */
-export function Tag({ label, tone = "neutral", icon }: TagProps): ReactElement {
+export const Tag = memo(function Tag({
+    label,
+    tone = "neutral",
+    icon,
+}: TagProps): ReactElement {
     const wash = { backgroundColor: useTheme().washes[tone] }
     return (
         <View style={[styles.tag, wash]}>
@@ -23,7 +27,7 @@ export function Tag({ label, tone = "neutral", icon }: TagProps): ReactElement {
             </AppText>
         </View>
     )
-}
+})
 
 const styles = StyleSheet.create({
     tag: {

@@ -1,3 +1,4 @@
+import { tidyParagraph } from "@avalado/contract/core/text"
 import { type ReactElement, type ReactNode, type Ref, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { TextInput, type TextInputProps, View } from "react-native"
@@ -6,7 +7,7 @@ import { FieldFrame, type FieldProps } from "./FieldFrame"
 import { useFieldStyles } from "./fieldStyles"
 import { IconButton } from "./IconButton"
 
-interface TextFieldProps
+export interface TextFieldProps
     extends
         Omit<FieldProps<string>, "value" | "focusRef">,
         Omit<TextInputProps, "value" | "onChange" | "onChangeText"> {
@@ -47,7 +48,11 @@ export function TextField({
             error={error}
             hint={hint}
             isOptional={isOptional}
-            counter={limit ? `${text.length}/${limit}` : undefined}
+            counter={
+                limit
+                    ? `${[...tidyParagraph(text)].length}/${limit}`
+                    : undefined
+            }
         >
             <View
                 style={[

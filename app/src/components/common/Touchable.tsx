@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from "react"
+import { type ReactElement, type ReactNode, type Ref, useId } from "react"
 import {
     Pressable,
     type PressableProps,
@@ -8,6 +8,7 @@ import {
     type ViewStyle,
 } from "react-native"
 import { type PressHandler, usePress } from "../../hooks/usePress"
+import { isStrayTap } from "../../utils/isStrayTap"
 
 export interface TouchableProps extends Omit<
     PressableProps,
@@ -30,6 +31,7 @@ export function Touchable({
     ...rest
 }: TouchableProps): ReactElement {
     const { press } = usePress(onPress)
+    const id = useId()
 
     // React Native Web gives the space bar to buttons only.
     function onKeyDown(event: KeyboardEvent): void {
@@ -41,7 +43,7 @@ export function Touchable({
     return (
         <Pressable
             role="button"
-            onPress={press}
+            onPress={(event) => isStrayTap(id, event) || press()}
             disabled={isDisabled}
             style={({ pressed }) => [
                 style,

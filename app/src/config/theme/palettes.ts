@@ -23,6 +23,8 @@ const lightColors = {
     warning: "#875800",
     star: "#C28A00",
     scrim: "rgba(0, 0, 0, 0.5)",
+    /** Over an answer that is about to be replaced. */
+    veil: "rgba(255, 255, 255, 0.6)",
     /** Behind photos and video, in both themes. */
     stage: "#000000",
     clear: "transparent",
@@ -49,6 +51,7 @@ const darkColors: Colors = {
     warning: "#F5CB6B",
     star: "#F5C242",
     scrim: "rgba(0, 0, 0, 0.65)",
+    veil: "rgba(50, 50, 50, 0.6)",
 }
 
 export interface Theme {

@@ -4,21 +4,20 @@ import { useMemo } from "react"
 import { useSearchStore } from "../../store/searchStore"
 import { usePlaceLabel, usePlaceLabeler } from "../places/usePlace"
 import { type PagedQuery, usePagedQuery } from "../usePagedQuery"
-import { type Criteria, useSearchLink } from "./useSearchLink"
+import { type Criteria, type SearchLink, useSearchLink } from "./useSearchLink"
 
-export interface Search {
+export interface Search extends SearchLink {
     /** With the city that the text names, if it names one. */
     criteria: Criteria
     cityLabel: string | undefined
     /** The text without a city that it names. */
     words: string
     results: PagedQuery<Card, SearchResults>
-    change: (changes: Partial<Criteria>) => void
     /** Also takes a city out of the text, which would otherwise win. */
     changeCity: (city: string | undefined, more?: Partial<Criteria>) => void
     clearFilters: () => void
     /** The search was worth keeping: it was submitted, or a result was opened. */
-    keep: (text: string) => void
+    keep: () => void
 }
 
 /** Someone whose rating changed between two pages may come in both. */
@@ -27,7 +26,7 @@ function withoutRepeats(cards: Card[]): Card[] {
 }
 
 export function useSearch(): Search {
-    const [criteria, change] = useSearchLink()
+    const { criteria, type, change } = useSearchLink()
     const rememberText = useSearchStore((store) => store.rememberText)
     // Each search has its own key, so a late answer to an older one is never
     // shown. None is cached, since a badge may have changed since.
@@ -56,13 +55,18 @@ export function useSearch(): Search {
         cityLabel: typedCity ? labelOf(typedCity) : chosenLabel,
         words,
         results: { ...query, items },
+        type,
         change,
         changeCity,
         clearFilters: () => changeCity(undefined, { verified: false }),
-        keep(text) {
-            if (text.trim()) rememberText(text.trim())
-            const isCurrent = text === criteria.q && !query.isPlaceholderData
-            if (typedCity && isCurrent) change({ city: typedCity.id })
+        keep() {
+            const text = criteria.q.trim()
+            if (text) rememberText(text)
+            change(
+                typedCity && !query.isPlaceholderData
+                    ? { city: typedCity.id }
+                    : {},
+            )
         },
     }
 }

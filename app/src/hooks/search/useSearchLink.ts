@@ -1,8 +1,10 @@
 import { LONGEST_QUERY } from "@avalado/contract/places/schemas"
-import { useCallback, useEffect } from "react"
+import { useCallback, useEffect, useState } from "react"
 import { useParams, useSetParams } from "../../navigation/navigate"
 import type { SearchParams } from "../../navigation/routes/search"
 import { type SearchFilters, useSearchStore } from "../../store/searchStore"
+
+const PAUSE_MS = 600
 
 export type Criteria = SearchFilters & { q: string }
 type LinkParams = NonNullable<SearchParams["Search"]>
@@ -26,23 +28,28 @@ function toLink({ q, city, verified, sort }: Criteria): LinkParams {
     }
 }
 
+export interface SearchLink {
+    criteria: Criteria
+    /** Reaches the link once typing pauses, since a new link redraws every navigator. */
+    type: (text: string) => void
+    change: (changes: Partial<Criteria>) => void
+}
+
 /**
  * The search lives in the screen's link. A link that names one is taken as it
  * is; a bare one starts from the filters that this person used last.
  */
-export function useSearchLink(): [
-    Criteria,
-    (changes: Partial<Criteria>) => void,
-] {
+export function useSearchLink(): SearchLink {
     const params = useParams<"Search">() ?? {}
     const setParams = useSetParams<"Search">()
     const remembered = useSearchStore((store) => store.filters)
+    const [typed, setTyped] = useState<string>()
     const isBare = [params.q, params.city, params.verified, params.sort].every(
         (value) => value === undefined,
     )
-    const { q, city, verified, sort } = isBare
-        ? { q: "", ...remembered }
-        : fromLink(params)
+    const linked = isBare ? { q: "", ...remembered } : fromLink(params)
+    const { city, verified, sort } = linked
+    const q = typed ?? linked.q
 
     const change = useCallback(
         (changes: Partial<Criteria>) => {
@@ -55,9 +62,16 @@ export function useSearchLink(): [
             }
             setParams(toLink({ q: text, ...filters }))
             useSearchStore.setState({ filters })
+            setTyped(undefined)
         },
         [q, city, verified, sort, setParams],
     )
+
+    useEffect(() => {
+        if (typed === undefined) return undefined
+        const timer = setTimeout(() => change({}), PAUSE_MS)
+        return () => clearTimeout(timer)
+    }, [typed, change])
 
     const isMissingFromLink =
         isBare && (!!city || verified || sort !== "relevance")
@@ -65,5 +79,5 @@ export function useSearchLink(): [
         if (isMissingFromLink) change({})
     }, [isMissingFromLink, change])
 
-    return [{ q, city, verified, sort }, change]
+    return { criteria: { q, city, verified, sort }, type: setTyped, change }
 }

@@ -1,4 +1,5 @@
 import { accountApi } from "@avalado/contract/accounts/endpoints"
+import { accountErrors } from "@avalado/contract/accounts/errors"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { AppText } from "../../components/common/AppText"
@@ -16,7 +17,6 @@ import { callApi } from "../../services/api/client"
 import { signOut } from "../../services/api/signOut"
 import { setUser, useSessionStore } from "../../store/sessionStore"
 import { toDateText } from "../../utils/format"
-import { accountErrors } from "@avalado/contract/accounts/errors"
 
 export function AgeAndTermsScreen(): ReactElement {
     const { t } = useTranslation(["auth", "account", "common"])

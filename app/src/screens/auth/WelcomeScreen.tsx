@@ -1,5 +1,7 @@
 import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
+import { StyleSheet } from "react-native"
+import { ErrorState } from "../../components/common/ErrorState"
 import { InlineAlert } from "../../components/common/InlineAlert"
 import { Screen } from "../../components/common/Screen"
 import { SegmentedControl } from "../../components/common/SegmentedControl"
@@ -14,14 +16,17 @@ import { useSessionStore } from "../../store/sessionStore"
 
 export function WelcomeScreen(): ReactElement {
     const { t } = useTranslation("auth")
-    const info = useServerInfo().data
+    const { data: info, error, refetch } = useServerInfo()
     const notice = useSessionStore((state) => state.notice)
     const [method, setMethod] = useState<"email" | "phone">("email")
     return (
         <Screen title="Avalado" isHeaderless width="narrow">
-            <Stack justify="center" style={FILLS}>
+            <Stack style={styles.form}>
                 <Brand />
                 <InlineAlert tone="warning" message={notice} />
+                {!info && error && (
+                    <ErrorState isInline error={error} onRetry={refetch} />
+                )}
                 {info?.hasPhoneSignIn && (
                     <SegmentedControl
                         label={t("method")}
@@ -41,4 +46,5 @@ export function WelcomeScreen(): ReactElement {
     )
 }
 
-const FILLS = { flexGrow: 1 }
+// From the top, so that nothing moves under the finger when the form grows.
+const styles = StyleSheet.create({ form: { flexGrow: 1 } })

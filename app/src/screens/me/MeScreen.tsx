@@ -8,6 +8,7 @@ import { SettingsRow } from "../../components/common/SettingsRow"
 import { Stack } from "../../components/common/Stack"
 import { BecomeProfessionalRow } from "../../components/features/account/BecomeProfessionalRow"
 import { ProfessionalTools } from "../../components/features/account/ProfessionalTools"
+import { StaffTools } from "../../components/features/account/StaffTools"
 import { SPACE } from "../../config/theme/tokens"
 import { useUnreadNotifications } from "../../hooks/chat/useUnreadNotifications"
 import { useOwnProfile } from "../../hooks/profiles/useOwnProfile"
@@ -40,26 +41,13 @@ export function MeScreen(): ReactElement {
                         onPress={() => goTo("Settings")}
                     />
                 </SettingsGroup>
-                {user.role === "staff" && (
-                    <SettingsGroup title={t("me.staffGroup")}>
-                        <SettingsRow
-                            icon="shield-check-outline"
-                            label={t("me.cases")}
-                            onPress={() => goTo("StaffQueue")}
-                        />
-                        <SettingsRow
-                            icon="flag-outline"
-                            label={t("me.reports")}
-                            onPress={() => goTo("StaffReports")}
-                        />
-                        <SettingsRow
-                            icon="account-off-outline"
-                            label={t("me.suspended")}
-                            onPress={() => goTo("StaffSuspended")}
-                        />
-                    </SettingsGroup>
+                {user.role === "staff" && <StaffTools />}
+                {user.isProfessional && (
+                    <ProfessionalTools
+                        userId={user.id}
+                        verifiedState={profile?.verifiedState}
+                    />
                 )}
-                {user.isProfessional && <ProfessionalTools userId={user.id} />}
                 {user.role === "client" && (
                     <SettingsGroup>
                         <BecomeProfessionalRow />

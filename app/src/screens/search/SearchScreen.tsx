@@ -1,15 +1,16 @@
+import { LONGEST_QUERY } from "@avalado/contract/places/schemas"
 import { type Card, SEARCH_ORDERS } from "@avalado/contract/search/schemas"
 import type { FlashListRef } from "@shopify/flash-list"
 import { type ReactElement, useCallback, useEffect, useRef } from "react"
 import { useTranslation } from "react-i18next"
 import { PagedList } from "../../components/common/PagedList"
 import { Screen } from "../../components/common/Screen"
+import { SearchPill } from "../../components/common/SearchPill"
 import { SortPill } from "../../components/common/SortPill"
 import { FilterSheet } from "../../components/features/search/FilterSheet"
 import { NoResults } from "../../components/features/search/NoResults"
 import { ResultRow } from "../../components/features/search/ResultRow"
 import { ResultsHeader } from "../../components/features/search/ResultsHeader"
-import { SearchBox } from "../../components/features/search/SearchBox"
 import { useSearch } from "../../hooks/search/useSearch"
 import { goTo } from "../../navigation/navigate"
 
@@ -29,7 +30,7 @@ export function SearchScreen(): ReactElement {
         latest.current = search
     })
     const open = useCallback((userId: string) => {
-        latest.current.keep(latest.current.criteria.q)
+        latest.current.keep()
         goTo("Profile", { userId })
     }, [])
 
@@ -53,17 +54,22 @@ export function SearchScreen(): ReactElement {
                 </>
             }
             toolbar={
-                <SearchBox
+                <SearchPill
+                    label={t("box")}
                     value={q}
-                    onChange={(text) => search.change({ q: text })}
+                    onChange={search.type}
                     onSubmit={search.keep}
+                    // Browser history must hold the text before another screen opens.
+                    onBlur={() => search.change({})}
+                    maxLength={LONGEST_QUERY}
                 />
             }
         >
             <PagedList
                 listRef={list}
                 query={search.results}
-                keyOf={(card) => card.userId}
+                // A row changes in place, which is quicker than making another.
+                keyOf={(_, place) => String(place)}
                 renderItem={(card) => <ResultRow card={card} onOpen={open} />}
                 header={<ResultsHeader search={search} />}
                 empty={<NoResults search={search} />}

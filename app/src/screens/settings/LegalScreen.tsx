@@ -1,10 +1,10 @@
 import { accountApi } from "@avalado/contract/accounts/endpoints"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { AppText } from "../../components/common/AppText"
 import { QueryState } from "../../components/common/QueryState"
 import { Screen } from "../../components/common/Screen"
 import { Stack } from "../../components/common/Stack"
+import { LegalBlock } from "../../components/features/account/LegalBlock"
 import { useApiQuery } from "../../hooks/useApiQuery"
 import { useParams } from "../../navigation/navigate"
 
@@ -17,14 +17,8 @@ export function LegalScreen(): ReactElement {
             <QueryState query={query}>
                 {({ blocks }) => (
                     <Stack gap="ms">
-                        {blocks.map(({ isHeading, text }, index) => (
-                            <AppText
-                                key={index}
-                                variant={isHeading ? "heading" : "body"}
-                                selectable
-                            >
-                                {text}
-                            </AppText>
+                        {blocks.map((block, index) => (
+                            <LegalBlock key={index} {...block} />
                         ))}
                     </Stack>
                 )}

@@ -1,3 +1,4 @@
+import type { VerifiedState } from "@avalado/contract/verification/badges"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { goTo } from "../../../navigation/navigate"
@@ -6,8 +7,10 @@ import { SettingsRow } from "../../common/SettingsRow"
 
 export function ProfessionalTools({
     userId,
+    verifiedState,
 }: {
     userId: string
+    verifiedState: VerifiedState | undefined
 }): ReactElement {
     const { t } = useTranslation("account", { keyPrefix: "me" })
     return (
@@ -43,6 +46,7 @@ export function ProfessionalTools({
                 <SettingsRow
                     icon="check-decagram-outline"
                     label={t("verification")}
+                    value={verifiedState && t(`states.${verifiedState}`)}
                     onPress={() => goTo("Verification")}
                 />
                 <SettingsRow

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { RADIUS, SPACE } from "../../../config/theme/tokens"
 import { createStyles } from "../../../hooks/useTheme"
@@ -8,11 +8,17 @@ import { AppText } from "../../common/AppText"
 import { Icon } from "../../common/Icon"
 import { Stack } from "../../common/Stack"
 
+/** Welcome is centred on a window taller than this. */
+const FORM_HEIGHT = 790
+
 export function Brand(): ReactElement {
     const { t } = useTranslation("auth")
     const styles = useStyles()
+    const { height } = useWindowDimensions()
     const margins = {
-        paddingTop: useSafeAreaInsets().top + SPACE.md,
+        paddingTop:
+            useSafeAreaInsets().top +
+            Math.max(SPACE.md, (height - FORM_HEIGHT) / 2),
         paddingBottom: SPACE.sm,
     }
     return (

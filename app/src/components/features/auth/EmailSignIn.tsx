@@ -12,6 +12,7 @@ import { Stack } from "../../common/Stack"
 import { TextField } from "../../common/TextField"
 import { ForgotPasswordLink } from "../security/ForgotPasswordLink"
 import { SecondFactorStep } from "../security/SecondFactorStep"
+import { EmailField } from "./EmailField"
 
 const CHALLENGES = ["totp_required", "totp_enrolment_required"] as const
 
@@ -50,13 +51,8 @@ export function EmailSignIn(): ReactElement {
         )
     return (
         <Stack>
-            <TextField
+            <EmailField
                 {...form.field("email")}
-                label={t("email")}
-                inputMode="email"
-                autoComplete="email"
-                autoCapitalize="none"
-                autoCorrect={false}
                 enterKeyHint="next"
                 submitBehavior="submit"
                 onSubmitEditing={() => form.focus("password")}

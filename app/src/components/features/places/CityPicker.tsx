@@ -1,15 +1,19 @@
-import {
-    LONGEST_QUERY,
-    type PlaceSummary,
-} from "@avalado/contract/places/schemas"
+import { LONGEST_QUERY } from "@avalado/contract/places/schemas"
 import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { cachePlace } from "../../../hooks/places/usePlace"
-import type { PlaceScope } from "../../../hooks/places/usePlaceChoices"
+import {
+    type PlaceChoice,
+    type PlaceScope,
+    usePlaceChoices,
+} from "../../../hooks/places/usePlaceChoices"
 import { useRecentPlacesStore } from "../../../store/recentPlacesStore"
+import { QueryState } from "../../common/QueryState"
 import { SearchPill } from "../../common/SearchPill"
 import { Sheet } from "../../common/Sheet"
+import { WaitingVeil } from "../../common/WaitingVeil"
 import { PlaceList } from "./PlaceList"
+import { useIsWide } from "../../../hooks/useIsWide"
 
 export interface CityPickerProps extends PlaceScope {
     title?: string
@@ -17,68 +21,87 @@ export interface CityPickerProps extends PlaceScope {
     onClose: () => void
     /** A place's id. */
     value?: string | null
-    onChange: (id: string, place: PlaceSummary) => void
+    onChange: (id: string, place: PlaceChoice) => void
     /** Adds "All of Mexico" as a choice. */
     onClear?: () => void
 }
 
-export function CityPicker({
+/** Asks the server nothing while closed, and starts afresh each time. */
+export function CityPicker(props: CityPickerProps): ReactElement | null {
+    return props.isOpen ? <OpenPicker {...props} /> : null
+}
+
+function OpenPicker({
     title,
-    isOpen,
     onClose,
+    value,
     onChange,
     onClear,
-    ...list
+    isMunicipalityOnly,
+    countFor,
 }: CityPickerProps): ReactElement {
     const { t } = useTranslation("search")
+    const isWide = useIsWide()
     const remember = useRecentPlacesStore((store) => store.remember)
     const [text, setText] = useState("")
+    const choices = usePlaceChoices(text, { isMunicipalityOnly, countFor })
 
-    function close(): void {
-        setText("")
+    function choose(place: PlaceChoice): void {
         onClose()
-    }
-
-    function choose(place: PlaceSummary): void {
-        close()
         cachePlace(place)
         remember(place.id)
         onChange(place.id, place)
     }
 
     function clear(): void {
-        close()
+        onClose()
         onClear?.()
+    }
+
+    // Several places may share a name, so Enter never guesses between them.
+    function chooseFirst(): void {
+        const [first, ...others] = choices.data?.items ?? []
+        if (!first || !text.trim() || choices.isPlaceholderData) return
+        const hasNamesake = others.some(
+            ({ kind, name }) => kind === first.kind && name === first.name,
+        )
+        if (!hasNamesake) choose(first)
     }
 
     return (
         <Sheet
             title={title ?? t("places.city")}
-            isOpen={isOpen}
-            onClose={close}
+            isOpen
+            onClose={onClose}
             isTall
             isFlush
             header={
                 <SearchPill
                     label={t(
-                        list.isMunicipalityOnly
+                        isMunicipalityOnly
                             ? "places.municipalityBox"
                             : "places.box",
                     )}
                     value={text}
                     onChange={setText}
+                    onSubmit={chooseFirst}
                     maxLength={LONGEST_QUERY}
+                    // On a phone, the keyboard would cover the recent and big cities.
+                    autoFocus={isWide}
                 />
             }
         >
-            {isOpen && (
-                <PlaceList
-                    {...list}
-                    text={text}
-                    onChoose={choose}
-                    onClear={onClear && clear}
-                />
-            )}
+            <QueryState query={choices}>
+                {({ items }) => (
+                    <PlaceList
+                        places={items}
+                        value={value}
+                        onChoose={choose}
+                        onClear={onClear && text === "" ? clear : undefined}
+                    />
+                )}
+            </QueryState>
+            {choices.isPlaceholderData && <WaitingVeil />}
         </Sheet>
     )
 }

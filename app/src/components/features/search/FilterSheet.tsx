@@ -14,13 +14,11 @@ export function FilterSheet({ search }: { search: Search }): ReactElement {
     const [isOpen, setIsOpen] = useState(false)
     const { city, verified } = search.criteria
     const count = useResultCount(search.results.firstPage, verified)
+    const filtersOn = [city, verified].filter(Boolean).length
     const close = (): void => setIsOpen(false)
     return (
         <>
-            <FilterButton
-                count={[city, verified].filter(Boolean).length}
-                onPress={() => setIsOpen(true)}
-            />
+            <FilterButton count={filtersOn} onPress={() => setIsOpen(true)} />
             <Sheet
                 title={t("common:filters")}
                 isOpen={isOpen}
@@ -30,6 +28,7 @@ export function FilterSheet({ search }: { search: Search }): ReactElement {
                         <Button
                             variant="outlined"
                             label={t("common:clearFilters")}
+                            isDisabled={filtersOn === 0}
                             onPress={search.clearFilters}
                         />
                         <Button

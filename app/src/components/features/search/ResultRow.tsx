@@ -5,17 +5,14 @@ import {
 import type { Card } from "@avalado/contract/search/schemas"
 import { memo, type ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { StyleSheet } from "react-native"
-import { SPACE } from "../../../config/theme/tokens"
 import { useLanguage } from "../../../hooks/useLanguage"
+import { useIsCramped } from "../../../hooks/useTextRoom"
 import { AppText } from "../../common/AppText"
 import { Avatar } from "../../common/Avatar"
 import { ListRow } from "../../common/ListRow"
 import { RatingStars } from "../../common/RatingStars"
 import { Row } from "../../common/Row"
-import { Tag } from "../../common/Tag"
-import { KIND_ICONS } from "../verification/kindIcons"
-import { VerifiedMark } from "../verification/VerifiedMark"
+import { ResultTags } from "./ResultTags"
 
 interface ResultRowProps {
     card: Card
@@ -28,6 +25,7 @@ export const ResultRow = memo(function ResultRow({
 }: ResultRowProps): ReactElement {
     const { t } = useTranslation("search")
     const language = useLanguage()
+    const isCramped = useIsCramped()
     const matched = card.matchedSpecialty
     const specialties = (matched ? [matched.name] : card.specialties)
         .map((name) => specialtyLabel(name, language))
@@ -42,11 +40,13 @@ export const ResultRow = memo(function ResultRow({
             }
             subtitleLines={2}
             leading={
-                <Avatar
-                    name={card.displayName}
-                    path={card.photoUrl}
-                    size={56}
-                />
+                !isCramped && (
+                    <Avatar
+                        name={card.displayName}
+                        path={card.photoUrl}
+                        size={56}
+                    />
+                )
             }
             onPress={() => onOpen(card.userId)}
         >
@@ -66,27 +66,16 @@ export const ResultRow = memo(function ResultRow({
                     </AppText>
                 )}
             </Row>
-            <Row wrap gap="xs" style={styles.tags}>
-                <VerifiedMark state={card.verifiedState} />
-                {card.badges.map(({ kind }, at) => (
-                    <Tag
-                        key={at}
-                        tone="accent"
-                        icon={KIND_ICONS[kind]}
-                        label={t(`card.${kind}`)}
-                    />
-                ))}
-                {matched && (
-                    <Tag
-                        tone={matched.isBacked ? "success" : "neutral"}
-                        label={t(
-                            matched.isBacked ? "card.backed" : "card.notBacked",
-                        )}
-                    />
+            <ResultTags
+                isVerified={card.verifiedState === "verified"}
+                hasIdentity={card.badges.some(
+                    ({ kind }) => kind === "identity",
                 )}
-            </Row>
+                licenses={
+                    card.badges.filter(({ kind }) => kind === "license").length
+                }
+                isSpecialtyBacked={matched?.isBacked}
+            />
         </ListRow>
     )
 })
-
-const styles = StyleSheet.create({ tags: { marginTop: SPACE.xs } })

@@ -24,20 +24,24 @@ export function ResultsHeader({ search }: { search: Search }): ReactElement {
     }
     if (verified) {
         filters.push({
-            label: t("verifiedOnly"),
+            label: t("verifiedChip"),
             onRemove: () => search.change({ verified: false }),
         })
     }
 
     return (
-        <Stack gap="xs">
-            <ActiveFilters filters={filters} onClear={search.clearFilters} />
+        <Stack gap="sm">
             {q === "" && (
                 <Suggestions onChoose={(text) => search.change({ q: text })} />
             )}
-            <TextNotes search={search} />
+            {/* Above the chips, so that the switch stays under the finger when its chip appears. */}
             <VerifiedSwitch search={search} />
             <Stack gap="none">
+                <ActiveFilters
+                    filters={filters}
+                    onClear={search.clearFilters}
+                />
+                <TextNotes search={search} />
                 <Row wrap justify="space-between">
                     <ResultCount search={search} />
                     <Button

@@ -8,10 +8,11 @@ import { useLanguage } from "../../../hooks/useLanguage"
 import { useSearchStore } from "../../../store/searchStore"
 import { Button } from "../../common/Button"
 import { Chip } from "../../common/Chip"
-import { ChipRow } from "../../common/ChipRow"
+import { ChipStrip } from "../../common/ChipStrip"
 import { OptionSheet } from "../../common/OptionSheet"
+import { Stack } from "../../common/Stack"
 
-const SHOWN_PROFESSIONS = 5
+const SHOWN_PROFESSIONS = 8
 
 /** What the empty box offers: this person's recent searches, then the professions. */
 export function Suggestions({
@@ -25,9 +26,9 @@ export function Suggestions({
     const [isOpen, setIsOpen] = useState(false)
     const labels = PROFESSIONS.map(({ id }) => professionLabel(id, language))
     return (
-        <>
+        <Stack gap="none">
             {recent.length > 0 && (
-                <ChipRow role="group" aria-label={t("recent")}>
+                <ChipStrip label={t("recent")}>
                     {recent.map((text) => (
                         <Chip
                             key={text}
@@ -41,9 +42,14 @@ export function Suggestions({
                         label={t("forgetRecent")}
                         onPress={forgetTexts}
                     />
-                </ChipRow>
+                </ChipStrip>
             )}
-            <ChipRow role="group" aria-label={t("professions")}>
+            <ChipStrip label={t("professions")}>
+                <Chip
+                    icon="format-list-bulleted"
+                    label={t("professions")}
+                    onPress={() => setIsOpen(true)}
+                />
                 {labels.slice(0, SHOWN_PROFESSIONS).map((label) => (
                     <Chip
                         key={label}
@@ -51,19 +57,16 @@ export function Suggestions({
                         onPress={() => onChoose(label)}
                     />
                 ))}
-                <Button
-                    variant="link"
-                    label={t("allProfessions")}
-                    onPress={() => setIsOpen(true)}
-                />
-            </ChipRow>
+            </ChipStrip>
             <OptionSheet
                 title={t("professions")}
                 isOpen={isOpen}
                 onClose={() => setIsOpen(false)}
-                options={labels.map((label) => ({ value: label, label }))}
+                options={[...labels]
+                    .sort((a, b) => a.localeCompare(b, language))
+                    .map((label) => ({ value: label, label }))}
                 onChange={onChoose}
             />
-        </>
+        </Stack>
     )
 }

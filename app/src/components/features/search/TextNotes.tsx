@@ -5,7 +5,7 @@ import type { Search } from "../../../hooks/search/useSearch"
 import { useFormat } from "../../../hooks/useFormat"
 import { AppText } from "../../common/AppText"
 import { Chip } from "../../common/Chip"
-import { ChipRow } from "../../common/ChipRow"
+import { ChipStrip } from "../../common/ChipStrip"
 
 /** How the text was read: its corrections, and the other places that it may mean. */
 export function TextNotes({ search }: { search: Search }): ReactElement {
@@ -21,7 +21,7 @@ export function TextNotes({ search }: { search: Search }): ReactElement {
                 </AppText>
             )}
             {!!cityInText?.choices.length && (
-                <ChipRow>
+                <ChipStrip label={t("places.city")}>
                     <AppText variant="caption" color="muted">
                         {t(cityInText.isApplied ? "otherPlace" : "meantPlace")}
                     </AppText>
@@ -41,7 +41,7 @@ export function TextNotes({ search }: { search: Search }): ReactElement {
                             }}
                         />
                     ))}
-                </ChipRow>
+                </ChipStrip>
             )}
         </>
     )

@@ -9,10 +9,10 @@ import { Button } from "../../common/Button"
 import { EmptyState } from "../../common/EmptyState"
 import { InlineAlert } from "../../common/InlineAlert"
 import { Stack } from "../../common/Stack"
-import { TextField } from "../../common/TextField"
+import { EmailField } from "../auth/EmailField"
 
 export function ResetRequestForm(): ReactElement {
-    const { t } = useTranslation(["security", "auth"])
+    const { t } = useTranslation("security")
     const [sentTo, setSentTo] = useState<string>()
     const form = useCheckedForm({
         schema: recoveryApi.requestReset.body,
@@ -40,13 +40,8 @@ export function ResetRequestForm(): ReactElement {
     return (
         <Stack>
             <AppText color="muted">{t("reset.intro")}</AppText>
-            <TextField
+            <EmailField
                 {...form.field("email")}
-                label={t("auth:email")}
-                inputMode="email"
-                autoComplete="email"
-                autoCapitalize="none"
-                autoCorrect={false}
                 enterKeyHint="send"
                 onSubmitEditing={form.submit}
             />

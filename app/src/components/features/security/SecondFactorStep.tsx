@@ -1,5 +1,4 @@
 import { accountApi } from "@avalado/contract/accounts/endpoints"
-import { CODE_LENGTH } from "@avalado/contract/accounts/schemas"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { useCheckedForm } from "../../../hooks/useCheckedForm"
@@ -36,12 +35,6 @@ export function SecondFactorStep({
         onSubmit: async (body) =>
             startSession(await callApi(accountApi.login, { body })),
     })
-    const field = form.field("code")
-
-    function enter(code: string): void {
-        field.onChange(code)
-        if (code.length === CODE_LENGTH) void form.submit()
-    }
 
     return (
         <Stack>
@@ -50,8 +43,8 @@ export function SecondFactorStep({
                 <AuthenticatorKey email={email} password={password} />
             )}
             <CodeField
-                {...field}
-                onChange={enter}
+                {...form.field("code")}
+                onComplete={form.submit}
                 autoFocus={!isEnrolling}
                 label={t("factor.code")}
                 hint={isEnrolling ? undefined : t("factor.lost")}
