@@ -214,7 +214,7 @@ test("a slow search shows a spinner, and a failed one offers Retry", async ({
     await expectPeople(page, "Irma", "Hugo")
 })
 
-test("Enter in the city picker takes the first place, unless it has a namesake", async ({
+test("Enter in the city picker takes the first place, unless places share a name", async ({
     server,
     open,
 }) => {
@@ -222,9 +222,7 @@ test("Enter in the city picker takes the first place, unless it has a namesake",
     await button(page, "Choose a city").click()
     const place = page.getByRole("dialog").getByRole("searchbox")
     await place.fill("benito juarez")
-    await expect(
-        page.getByRole("radio", { name: /^Benito Juárez/ }).nth(1),
-    ).toBeVisible()
+    await expect(page.getByRole("radio").first()).toContainText("Cancún")
     await place.press("Enter")
     await place.fill("tizimin")
     await expect(page.getByRole("radio").first()).toContainText("Tizimín")

@@ -11,3 +11,12 @@ export function styleEach<Name extends string, Token, Style extends TextStyle>(
     ])
     return StyleSheet.create(Object.fromEntries(styles))
 }
+
+/** The same for keywords, each of which names its own style. */
+export function styleEachOf<Word extends string, Style extends TextStyle>(
+    words: Word[],
+    toStyle: (word: Word) => Style,
+): Record<Word, Style> {
+    const tokens = Object.fromEntries(words.map((word) => [word, word]))
+    return styleEach(tokens, toStyle) as Record<Word, Style>
+}

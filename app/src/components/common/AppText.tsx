@@ -9,7 +9,7 @@ import {
     TYPE,
 } from "../../config/theme/tokens"
 import { createStyles } from "../../hooks/useTheme"
-import { styleEach } from "../../utils/styleEach"
+import { styleEach, styleEachOf } from "../../utils/styleEach"
 
 export interface AppTextProps extends TextProps {
     /** `title` and `heading` are announced as headings. */
@@ -64,10 +64,9 @@ export const AppText = memo(function AppText({
 
 const VARIANTS = StyleSheet.create(TYPE)
 const WEIGHTS = styleEach(FONTS, (fontFamily) => ({ fontFamily }))
-const ALIGNMENTS = styleEach(
-    { left: "left", center: "center", right: "right" } as const,
-    (textAlign) => ({ textAlign }),
-)
+const ALIGNMENTS = styleEachOf(["left", "center", "right"], (textAlign) => ({
+    textAlign,
+}))
 const useInks = createStyles(({ colors }) =>
     styleEach(colors, (color) => ({ color })),
 )

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { StyleSheet, View, type ViewProps } from "react-native"
 import { SPACE, type SpaceName } from "../../config/theme/tokens"
-import { styleEach } from "../../utils/styleEach"
+import { styleEach, styleEachOf } from "../../utils/styleEach"
 
 export interface StackProps extends ViewProps {
     gap?: SpaceName
@@ -38,20 +38,14 @@ export function Stack({
 }
 
 const GAPS = styleEach(SPACE, (gap) => ({ gap }))
-const ALIGNMENTS = StyleSheet.create({
-    "flex-start": { alignItems: "flex-start" },
-    center: { alignItems: "center" },
-    "flex-end": { alignItems: "flex-end" },
-    stretch: { alignItems: "stretch" },
-    baseline: { alignItems: "baseline" },
-})
-const JUSTIFICATIONS = StyleSheet.create({
-    "flex-start": { justifyContent: "flex-start" },
-    center: { justifyContent: "center" },
-    "flex-end": { justifyContent: "flex-end" },
-    "space-between": { justifyContent: "space-between" },
-    "space-around": { justifyContent: "space-around" },
-})
+const ALIGNMENTS = styleEachOf(
+    ["flex-start", "center", "flex-end", "stretch", "baseline"],
+    (alignItems) => ({ alignItems }),
+)
+const JUSTIFICATIONS = styleEachOf(
+    ["flex-start", "center", "flex-end", "space-between", "space-around"],
+    (justifyContent) => ({ justifyContent }),
+)
 const styles = StyleSheet.create({
     grow: { flex: 1 },
     inset: { paddingHorizontal: SPACE.side },

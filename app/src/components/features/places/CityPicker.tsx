@@ -60,12 +60,11 @@ function OpenPicker({
 
     // Several places may share a name, so Enter never guesses between them.
     function chooseFirst(): void {
-        const [first, ...others] = choices.data?.items ?? []
-        if (!first || !text.trim() || choices.isPlaceholderData) return
-        const hasNamesake = others.some(
-            ({ kind, name }) => kind === first.kind && name === first.name,
-        )
-        if (!hasNamesake) choose(first)
+        const places = choices.data?.items ?? []
+        const names = new Set(places.map(({ kind, name }) => `${kind} ${name}`))
+        const isClear =
+            !choices.isPlaceholderData && names.size === places.length
+        if (places[0] && text.trim() && isClear) choose(places[0])
     }
 
     return (
