@@ -1,5 +1,5 @@
 import { once } from "node:events"
-import { existsSync, statSync } from "node:fs"
+import { existsSync, readdirSync, statSync } from "node:fs"
 import { rm } from "node:fs/promises"
 import { connect } from "node:net"
 import { join } from "node:path"
@@ -57,7 +57,11 @@ test("serve keeps what it acknowledged through a hard kill, and refuses other mo
     )
     await second.stop()
 
-    expect(statSync(join(environment.DATA_DIR, "secret")).mode & 0o077).toBe(0)
+    for (const name of readdirSync(environment.DATA_DIR)) {
+        if (name === "lock") continue
+        const { mode } = statSync(join(environment.DATA_DIR, name))
+        expect(mode & 0o077, name).toBe(0)
+    }
     await expectRefusal(demo, {}, /holds real data/)
     await expectRefusal(
         ["serve"],

@@ -37,7 +37,7 @@ const fileOf = ({ DATA_DIR }: Settings): string => join(DATA_DIR, "secret")
 function readSecret(settings: Settings): string | undefined {
     const file = fileOf(settings)
     return (
-        settings.AVALADO_SECRET?.trim() ??
+        settings.AVALADO_SECRET ??
         (existsSync(file) ? readFileSync(file, "utf8").trim() : undefined)
     )
 }

@@ -13,6 +13,9 @@ test.each([
         { PUBLIC_URL: "https://example.test/avalado" },
         "PUBLIC_URL: expected no path",
     ],
+    [{ AVALADO_SECRET: "secreto".padEnd(40) }, "expected 32 characters"],
+    [{ PUBLIC_URL: "example.test" }, /https:\/\/ address$/],
+    [{ SMTP_URL: "smtp:secreto" }, "SMTP_URL: expected an smtp://"],
     [{ TRUST_PROXY: "true" }, "TRUST_PROXY: expected the proxies' addresses"],
     [{ TRUST_PROXY: "0.0.0.0/0" }, "TRUST_PROXY"],
     [
@@ -34,10 +37,11 @@ test.each([
     expect(read).not.toThrow(/secreto|\n/)
 })
 
-test("empty values are unset ones, and the defaults stay on loopback", () => {
+test("spaces do not count, empty values are unset ones, and the defaults stay on loopback", () => {
     expect(
         readSettings("real", {
-            PORT: "",
+            PORT: " ",
+            HOST: "127.0.0.1\r",
             SMTP_URL: "",
             TRUST_PROXY: "loopback, 10.0.0.0/8",
         }),

@@ -9,6 +9,7 @@ export type Mode = "demo" | "real"
 
 const webAddress = z.url({
     protocol: /^https?$/,
+    abort: true,
     error: "expected an http:// or https:// address",
 })
 
@@ -81,6 +82,7 @@ const environmentSchema = z.object({
     SMTP_URL: z
         .url({
             protocol: /^smtps?$/,
+            hostname: /./,
             error: "expected an smtp:// or smtps:// address",
         })
         .optional(),
@@ -132,7 +134,9 @@ export type Environment = Record<string, string | undefined>
 
 export function readSettings(mode: Mode, environment: Environment): Settings {
     const given = Object.fromEntries(
-        Object.entries(environment).filter(([, value]) => value),
+        Object.entries(environment)
+            .map(([name, value]) => [name, value?.trim()])
+            .filter(([, value]) => value),
     )
     const result = environmentSchema.safeParse(given)
     const problems = [

@@ -12,7 +12,7 @@ const { tryLock } = createRequire(import.meta.url)("fs-native-extensions") as {
  * system holds this one however busy the process is, and frees it when it dies.
  */
 export function lockFolder(folder: string): () => void {
-    const descriptor = openSync(join(folder, "lock"), "a")
+    const descriptor = openSync(join(folder, "lock"), "a", 0o600)
     if (tryLock(descriptor)) return () => closeSync(descriptor)
     closeSync(descriptor)
     throw new OperatorError(
