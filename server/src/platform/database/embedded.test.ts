@@ -11,6 +11,41 @@ import {
 import { openEmbedded } from "./embedded"
 import { rowsOf } from "./queries"
 
+function watchSyncs() {
+    const fsync = vi.spyOn(fs, "fsyncSync")
+    syncBuiltinESMExports()
+    onTestFinished(() => {
+        fsync.mockRestore()
+        syncBuiltinESMExports()
+    })
+    return fsync
+}
+
+test.skipIf(TEST_DATABASE_URL)(
+    "the recovery after a crash is synced to disk",
+    async () => {
+        const [live, crashed] = [
+            await temporaryFolder(),
+            await temporaryFolder(),
+        ]
+        await cp(await embeddedTemplate(), live, { recursive: true })
+        const first = await openEmbedded(live)
+        await first.db.execute(sql`create table notes as select 1 n`)
+        await cp(live, crashed, { recursive: true })
+        await first.close()
+
+        const fsync = watchSyncs()
+        const { db, close } = await openEmbedded(crashed, [])
+        onTestFinished(async () => {
+            await close()
+            for (const folder of [live, crashed])
+                await rm(folder, { recursive: true })
+        })
+        expect(fsync).toHaveBeenCalled()
+        expect(await rowsOf(db, sql`select n from notes`)).toEqual([{ n: 1 }])
+    },
+)
+
 test.skipIf(TEST_DATABASE_URL)(
     "each commit is synced to disk once, and tidying clears dead rows",
     async () => {
@@ -20,11 +55,8 @@ test.skipIf(TEST_DATABASE_URL)(
         await db.execute(
             sql`create table notes as select generate_series(1, 5000) n`,
         )
-        const fsync = vi.spyOn(fs, "fsyncSync")
-        syncBuiltinESMExports()
+        const fsync = watchSyncs()
         onTestFinished(async () => {
-            fsync.mockRestore()
-            syncBuiltinESMExports()
             await close()
             await rm(folder, { recursive: true })
         })
