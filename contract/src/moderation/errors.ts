@@ -26,6 +26,11 @@ export const moderationErrors = defineErrors({
         es: "Ya no hay contenido que retirar.",
         en: "There is no content left to remove.",
     },
+    author_deleted: {
+        status: 409,
+        es: "Esa cuenta ya se eliminó. Retira el contenido o descarta el reporte.",
+        en: "That account has been deleted. Remove the content or dismiss the report.",
+    },
     not_suspended: {
         status: 409,
         es: "Esta cuenta no está suspendida.",

@@ -1,3 +1,5 @@
+import { parseISO } from "date-fns/parseISO"
+import { nameZone } from "../booking/zones"
 import type { Language, Localized } from "../core/language"
 import type { Notice, NoticeKind } from "./schemas"
 
@@ -77,13 +79,33 @@ function bodiesNaming(name: string): Record<NoticeKind, Localized> {
     }
 }
 
+/** "Lunes, 8 de febrero, 09:00, hora de CDMX." A mail cannot know its reader's zone. */
+function describeStart(
+    { localDate, localTime, timeZone }: NonNullable<Notice["appointment"]>,
+    language: Language,
+): string {
+    const day = parseISO(localDate).toLocaleDateString(language, {
+        weekday: "long",
+        day: "numeric",
+        month: "long",
+    })
+    return `${day.charAt(0).toUpperCase()}${day.slice(1)}, ${localTime}, ${nameZone(timeZone, language)}.`
+}
+
 /** The same words in the inbox, on the lock screen and in mail. */
 export function describeNotice(
-    { kind, actorName }: Pick<Notice, "kind" | "actorName">,
+    {
+        kind,
+        actorName,
+        appointment,
+    }: Pick<Notice, "kind" | "actorName" | "appointment">,
     language: Language,
 ): { title: string; body: string } {
+    const body = bodiesNaming(actorName ?? "")[kind][language]
     return {
         title: TITLES[kind][language],
-        body: bodiesNaming(actorName ?? "")[kind][language],
+        body: appointment
+            ? `${body} ${describeStart(appointment, language)}`
+            : body,
     }
 }

@@ -1,4 +1,5 @@
 import * as z from "zod"
+import { slotSchema } from "../booking/availability"
 
 /** The part before the underscore says what `subjectId` names; a message's is its sender. */
 export const NOTICE_KINDS = [
@@ -20,6 +21,10 @@ export const noticeSchema = z.object({
     subjectId: z.string(),
     actorId: z.string().nullable(),
     actorName: z.string().nullable(),
+    /** When the appointment starts, on the professional's clock. */
+    appointment: slotSchema
+        .pick({ localDate: true, localTime: true, timeZone: true })
+        .optional(),
     isRead: z.boolean(),
     createdAt: z.string(),
 })

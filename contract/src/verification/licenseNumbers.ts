@@ -6,6 +6,10 @@ import { foldText } from "../core/text"
 const CAPTION =
     /^(?:cedula|ced|profesional|prof|especialidad|esp|federal|numero|num|no|de|dgp|sep|n)+(?=\d|ae)/
 
+// Only short specialty numbers have a prefix. Kept before a whole number, any
+// letters would let a second account claim it.
+const LETTERS_BEFORE_WHOLE_NUMBER = /^[A-Z]+(?=0*[1-9]\d{6})/
+
 function compact(typed: string): string {
     const joined = foldText(typed).replaceAll(" ", "")
     return joined.replace(CAPTION, "").toUpperCase()
@@ -20,7 +24,9 @@ export function licenseKeyOf(typed: string): string {
 export const licenseNumberInput = lineText(1, 50).transform((typed, context) =>
     /^[A-Z]{0,8}[1-9]\d{0,9}$/.test(licenseKeyOf(typed)) &&
     /\d{4}/.test(compact(typed))
-        ? compact(typed).replace(/^([A-Z]+)/, "$1-")
+        ? compact(typed)
+              .replace(LETTERS_BEFORE_WHOLE_NUMBER, "")
+              .replace(/^([A-Z]+)/, "$1-")
         : refuse(context, {
               es: "Escribe un solo número de cédula, como 12345678 o AECEM-12345.",
               en: "Write one license number, such as 12345678 or AECEM-12345.",

@@ -38,9 +38,17 @@ export function withoutTitles(name: string): string {
     return words.slice(start).join(" ")
 }
 
+// Folding drops these, yet boxed letters and flags can spell a whole name.
+function symbolsIn(name: string): string {
+    return name.replace(/\P{So}/gu, "")
+}
+
 /** False when a rename needs a new review. Case, accents and titles do not count. */
 export function isSameName(one: string, other: string): boolean {
-    return nameWordsOf(one).join(" ") === nameWordsOf(other).join(" ")
+    return (
+        nameWordsOf(one).join(" ") === nameWordsOf(other).join(" ") &&
+        symbolsIn(one) === symbolsIn(other)
+    )
 }
 
 /** `partial`: all of the shorter name is in the longer one. */

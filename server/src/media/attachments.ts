@@ -1,7 +1,7 @@
 import { UPLOAD_UNAVAILABLE } from "@avalado/contract/media/errors"
 import type { MediaPurpose } from "@avalado/contract/media/rules"
 import type { Upload } from "@avalado/contract/media/schemas"
-import { and, eq, gt, inArray, isNull, ne, or } from "drizzle-orm"
+import { and, eq, gt, inArray, isNull, ne, or, sql } from "drizzle-orm"
 import { isVisibleTo } from "../accounts/visibility"
 import type { Db } from "../platform/database/types"
 import { invalidField } from "../platform/errors"
@@ -58,6 +58,10 @@ export async function releaseUploads(
         .where(inArray(media.id, ids))
 }
 
+// Staff alone are served these, and need them to judge a suspended account.
+const isEvidence = sql`(${media.purpose} = 'id_document' and exists (select 1 from users
+    where users.id = ${media.ownerId} and users.status = 'suspended'))`
+
 /** The upload at a URL, unless it was released, expired or its owner's account is closed. */
 export async function findServable(
     db: Db,
@@ -74,7 +78,7 @@ export async function findServable(
                 eq(media.id, id),
                 ne(media.state, "released"),
                 or(isNull(media.expiresAt), gt(media.expiresAt, now)),
-                isVisibleTo(null, media.ownerId),
+                or(isVisibleTo(null, media.ownerId), isEvidence),
             ),
         )
     return row

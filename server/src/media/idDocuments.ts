@@ -1,7 +1,7 @@
 import { createCipheriv, createDecipheriv, randomBytes } from "node:crypto"
 import { buffer } from "node:stream/consumers"
 import type { Context } from "../platform/context"
-import { storageKeys } from "./addresses"
+import { storageKeys, urlOf } from "./addresses"
 import { findServable } from "./attachments"
 
 const CIPHER = "aes-256-gcm"
@@ -31,7 +31,7 @@ export async function readIdDocument(
     url: string,
 ): Promise<Buffer | null> {
     const row = await findServable(db, url, clock.now())
-    if (row?.purpose !== "id_document") return null
+    if (row?.purpose !== "id_document" || urlOf(row) !== url) return null
     const stream = await storage.read(storageKeys(row.id).full)
     if (!stream) return null
     const sealed = await buffer(stream)

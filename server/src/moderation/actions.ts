@@ -7,6 +7,7 @@ import type {
 } from "@avalado/contract/moderation/schemas"
 import type { LogAction } from "@avalado/contract/verification/staffLog"
 import { and, eq } from "drizzle-orm"
+import { readUser } from "../accounts/users"
 import type { Context } from "../platform/context"
 import { lockName } from "../platform/database/queries"
 import type { Db } from "../platform/database/types"
@@ -47,6 +48,9 @@ async function decide(
         await removeContent(tx, decision)
     }
     if (action === "suspend") {
+        if ((await readUser(tx, authorId)).status === "deleted") {
+            throw new ApiError(moderationErrors.author_deleted)
+        }
         await closeAccount(tx, context, authorId, "suspended")
     }
     await logStaffEvent(tx, {

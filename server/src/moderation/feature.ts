@@ -13,8 +13,8 @@ export const moderationFeature: Feature = {
         route(moderationApi.report, ({ caller, body }) =>
             fileReport(context, caller.id, body),
         )
-        route(moderationApi.queue, ({ query, request }) =>
-            listReportGroups(context, query, languageOf(request)),
+        route(moderationApi.queue, ({ caller, query, request }) =>
+            listReportGroups(context, caller.id, query, languageOf(request)),
         )
         route(moderationApi.settle, ({ caller, params }) =>
             settleReport(context, caller.id, params),

@@ -1,7 +1,7 @@
 import type { Language } from "@avalado/contract/core/language"
 import type { Page, PageQuery } from "@avalado/contract/core/paging"
 import type { ReportGroup } from "@avalado/contract/moderation/schemas"
-import { and, eq, sql } from "drizzle-orm"
+import { and, eq, ne, sql } from "drizzle-orm"
 import { shownName } from "../accounts/shownName"
 import { users } from "../accounts/tables"
 import type { Context } from "../platform/context"
@@ -26,8 +26,10 @@ const notes = sql<string[]>`to_json(array(
 const isOldestOnTarget = sql`reports.id = (
     select other.id ${onSameTarget} order by other.created_at, other.id limit 1)`
 
+/** Without those about the reader, since a note can give its reporter away. */
 export async function listReportGroups(
     { db, clock }: Context,
+    staffId: string,
     { cursor, limit }: PageQuery,
     language: Language,
 ): Promise<Page<ReportGroup>> {
@@ -45,6 +47,7 @@ export async function listReportGroups(
         .where(
             and(
                 sql`reports.state = 'open'`,
+                ne(reports.authorId, staffId),
                 isOldestOnTarget,
                 pastCursor(cursor, [createdAt, id], "oldest_first"),
             ),

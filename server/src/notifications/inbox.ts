@@ -20,6 +20,7 @@ import {
 import { alias } from "drizzle-orm/pg-core"
 import { users } from "../accounts/tables"
 import { isVisibleTo } from "../accounts/visibility"
+import { localDateOf, localTimeOf } from "../platform/clock"
 import { preparedOnce } from "../platform/database/prepared"
 import type { Db } from "../platform/database/types"
 import { found } from "../platform/errors"
@@ -33,7 +34,13 @@ export interface NoticeRow {
     /** Null for a deleted account too. */
     actorName: string | null
     isSilent: boolean
+    start: { at: string; timeZone: string } | null
 }
+
+// Like names, the time is read from its source, and is null for any other subject.
+const appointmentStart = sql<NoticeRow["start"]>`(
+    select json_build_object('at', start_at, 'timeZone', time_zone)
+    from appointments where appointments.id = ${notifications.subjectId})`
 
 /** Blocks hide message notices, but not those of existing appointments. */
 function isShownTo(userId: string | SQLWrapper): SQL | undefined {
@@ -60,6 +67,7 @@ function selectNotices(
             notice: notifications,
             actorName: users.displayName,
             isSilent: not(owners.notificationsEnabled).mapWith(Boolean),
+            start: appointmentStart,
         })
         .from(notifications)
         .innerJoin(owners, eq(owners.id, notifications.userId))
@@ -93,7 +101,7 @@ export async function readNotice(
 }
 
 export function toNotice(
-    { notice, actorName }: NoticeRow,
+    { notice, actorName, start }: NoticeRow,
     language: Language,
 ): Notice {
     return {
@@ -102,6 +110,13 @@ export function toNotice(
         subjectId: notice.subjectId,
         actorId: actorName ? notice.actorId : null,
         actorName: notice.actorId && (actorName ?? FORMER_USER[language]),
+        appointment: start
+            ? {
+                  localDate: localDateOf(new Date(start.at), start.timeZone),
+                  localTime: localTimeOf(new Date(start.at), start.timeZone),
+                  timeZone: start.timeZone,
+              }
+            : undefined,
         isRead: notice.isRead,
         createdAt: notice.createdAt.toISOString(),
     }

@@ -18,6 +18,11 @@ export function localDateOf(instant: Date, zone: string = HOME_ZONE): string {
     return format(new TZDate(instant, zone), "yyyy-MM-dd")
 }
 
+/** The `HH:mm` time at an instant. */
+export function localTimeOf(instant: Date, zone: string): string {
+    return format(new TZDate(instant, zone), "HH:mm")
+}
+
 export function shifted(instant: Date, milliseconds: number): Date {
     return new Date(instant.getTime() + milliseconds)
 }

@@ -4,6 +4,7 @@ export interface ProfileFacts {
     displayName: string
     profession: string
     specialties: string[]
+    photoUrl: string | null
 }
 
 /** What a feature announces so that the features above it can react in the same transaction. */

@@ -45,9 +45,10 @@ export async function saveProfile(
             .for("no key update")
         const { isProfessional, role } = found(account)
         const before = isProfessional ? await lockProfile(tx, userId) : null
-        const { photoUrl } = details
-        if (photoUrl !== undefined && photoUrl !== before?.photoUrl) {
-            await releaseUploads(tx, [before?.photoUrl])
+        const oldPhotoUrl = before?.photoUrl ?? null
+        const { photoUrl = oldPhotoUrl } = details
+        if (photoUrl !== oldPhotoUrl) {
+            await releaseUploads(tx, [oldPhotoUrl])
             if (photoUrl !== null) {
                 await attachUpload(tx, {
                     url: photoUrl,
@@ -72,7 +73,8 @@ export async function saveProfile(
                 createdAt: now,
             })
             .onConflictDoUpdate({ target: profiles.userId, set: details })
-        await hooks.run("profileSaved", tx, { userId, before, after: input })
+        const after = { ...input, photoUrl }
+        await hooks.run("profileSaved", tx, { userId, before, after })
         // The hook may have changed the badges.
         return lockProfile(tx, userId)
     })

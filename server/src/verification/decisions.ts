@@ -22,7 +22,7 @@ import {
 } from "./caseFile"
 import { withClaim } from "./claims"
 import { toCredential } from "./present"
-import { reopenLicenses } from "./reopening"
+import { forgetMatches, reopenLicenses } from "./reopening"
 import {
     type CredentialRow,
     credentials,
@@ -160,8 +160,8 @@ export function rejectCredential(
                 note,
             },
         )
-        if (isRevocation && row.kind === "identity") {
-            await reopenLicenses(file, "identity_revoked")
-        }
+        if (row.kind !== "identity") return
+        if (isRevocation) await reopenLicenses(file, "identity_revoked")
+        else await forgetMatches(file)
     })
 }

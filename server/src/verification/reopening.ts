@@ -28,15 +28,21 @@ async function reopen(
     await logInFile(file, "reopened", row, cause)
 }
 
-/** A match was about one person's name, so it falls with that name. The findings stay. */
+/** A match was about one person, so it falls with their name or their ID. The findings stay. */
+export async function forgetMatches(file: LockedFile): Promise<void> {
+    for (const row of having(file.rows, "license", "pending")) {
+        await changeCredential(file, row, { registryMatch: null })
+    }
+}
+
 export async function reopenLicenses(
     file: LockedFile,
     cause: ReopenCause,
 ): Promise<void> {
-    for (const row of having(file.rows, "license", "pending", "approved")) {
-        if (row.state === "approved") await reopen(file, row, cause)
-        await changeCredential(file, row, { registryMatch: null })
+    for (const row of having(file.rows, "license", "approved")) {
+        await reopen(file, row, cause)
     }
+    await forgetMatches(file)
 }
 
 export async function retireIdentity(
@@ -65,7 +71,9 @@ export async function followProfile(
     if (!before) return
     const isRenamed = !isSameName(before.displayName, after.displayName)
     const hasNewProfession = before.profession !== after.profession
-    if (!isRenamed && !hasNewProfession) return
+    // Reviewers hold the ID against the profile's photo.
+    const hasNewPhoto = before.photoUrl !== after.photoUrl
+    if (!isRenamed && !hasNewProfession && !hasNewPhoto) return
     const file = await lockCaseFile(tx, userId, { actorId: userId, now })
     if (file.rows.length === 0) return
     if (isRenamed) await reopenAfterRename(file)

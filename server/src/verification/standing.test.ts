@@ -41,6 +41,9 @@ function createModel() {
         reopenLicenses() {
             for (const entry of model.all("license", "approved"))
                 entry.state = "pending"
+            model.forgetMatches()
+        },
+        forgetMatches() {
             for (const entry of model.all("license", "pending"))
                 entry.match = undefined
         },
@@ -113,7 +116,9 @@ async function startRun() {
             return
         entry.state = "rejected"
         model.events.push(isRevocation ? "revoked" : "refused")
-        if (isRevocation && entry.kind === "identity") model.reopenLicenses()
+        if (entry.kind !== "identity") return
+        if (isRevocation) model.reopenLicenses()
+        else model.forgetMatches()
     }
 
     const steps = {
@@ -146,6 +151,8 @@ async function startRun() {
         },
         withdraw: onEntry(["pending"], async (entry) => {
             const isAllowed = ["pending", "withdrawn"].includes(entry.state)
+            if (entry.kind === "identity" && entry.state === "pending")
+                model.forgetMatches()
             if (
                 await attempt(
                     person.delete(`/credentials/${entry.id}`),

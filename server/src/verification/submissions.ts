@@ -26,6 +26,7 @@ import {
 } from "./caseFile"
 import { erasePhotos } from "./photos"
 import { toCredential } from "./present"
+import { forgetMatches } from "./reopening"
 import { having, isCurrent } from "./standing"
 import { type CredentialRow, credentials } from "./tables"
 
@@ -140,6 +141,7 @@ export function withdrawCredential(
         )) {
             await changeCredential(file, old, { supersededBy: null })
         }
+        if (row.kind === "identity") await forgetMatches(file)
         file.record.version += 1
         await logInFile(file, "withdrawn", row)
         await erasePhotos(tx, row, file.now)
