@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, expect, test } from "vitest"
+import { expect, test } from "vitest"
 import { hubOf } from "./realtime/hub"
 import { upload } from "./testing/media"
 import { createRequester } from "./testing/requests"
@@ -11,25 +11,12 @@ import {
     ROWS,
 } from "./testing/routes/expected"
 import { type Answer, answerIn, dial } from "./testing/routes/line"
-import { startNeighbours } from "./testing/routes/neighbours"
 import { addressOf, patternOf, SAMPLES } from "./testing/routes/samples"
 import { createStage, type Scene, SECRETS } from "./testing/routes/scene"
-import { startTestServer, type TestServer } from "./testing/server"
+import { useFullServer } from "./testing/routes/useFullServer"
 
-let server: TestServer
-let neighbours: Awaited<ReturnType<typeof startNeighbours>>
-let newScene: () => Scene
-
-beforeAll(async () => {
-    neighbours = await startNeighbours()
-    const { environment } = neighbours
-    server = await startTestServer({ mode: "real", environment })
-    newScene = createStage(server)
-})
-afterAll(async () => {
-    await server.stop()
-    await neighbours.stop()
-})
+const server = useFullServer()
+const newScene = createStage(server)
 
 async function ask(row: Row, scene: Scene, caller: Actor | null) {
     const sample = await SAMPLES[row.name](scene, caller)

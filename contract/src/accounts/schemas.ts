@@ -2,6 +2,7 @@ import * as z from "zod"
 import { dateInput, lineText } from "../core/fields"
 import { complaint } from "../core/issues"
 import { LANGUAGES } from "../core/language"
+import { normalizeText } from "../core/text"
 
 export const ROLES = ["client", "professional", "staff"] as const
 export type Role = (typeof ROLES)[number]
@@ -31,7 +32,10 @@ export const emailInput = lineText(1, 254)
     )
 
 // Keyboards differ in how they encode "ñ"; the same keys must give the same password.
-const passwordInput = z.string().normalize("NFC").max(PASSWORD_LENGTH.most)
+const passwordInput = z
+    .string()
+    .overwrite(normalizeText)
+    .max(PASSWORD_LENGTH.most)
 export const newPasswordInput = passwordInput.min(PASSWORD_LENGTH.least)
 
 /** As typed. The server turns it into E.164. */

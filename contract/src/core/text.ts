@@ -3,9 +3,19 @@
 const UNPRINTABLE =
     /(?![\t\n])[\p{Cc}\p{Cs}\u200b\u202a-\u202e\u2066-\u2069\ufeff]/gu
 
+// No script stacks this many, and normalizing a pile takes its length squared.
+const PILED_ACCENTS = /([\p{M}\uff9e\uff9f]{30})[\p{M}\uff9e\uff9f]+/gu
+
+export function normalizeText(
+    text: string,
+    form: "NFC" | "NFKD" = "NFC",
+): string {
+    return text.replace(PILED_ACCENTS, "$1").normalize(form)
+}
+
 /** Multi-line text as it is stored. */
 export function tidyParagraph(text: string): string {
-    return text.replace(UNPRINTABLE, "").normalize("NFC").trim()
+    return normalizeText(text.replace(UNPRINTABLE, "")).trim()
 }
 
 /** One-line text as it is stored. */
@@ -15,8 +25,7 @@ export function tidyLine(text: string): string {
 
 /** Lower-case unaccented words, separated by single spaces, for comparing. */
 export function foldText(text: string): string {
-    return text
-        .normalize("NFKD")
+    return normalizeText(text, "NFKD")
         .replace(/\p{M}/gu, "")
         .toLowerCase()
         .replace(/[^\p{L}\p{N}]+/gu, " ")

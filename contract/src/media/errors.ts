@@ -39,6 +39,11 @@ export const mediaErrors = defineErrors({
         es: `La foto es demasiado pequeña para leerla. Su lado corto debe medir al menos ${LEAST_ID_SIDE} píxeles.`,
         en: `The photo is too small to read. Its short side must be at least ${LEAST_ID_SIDE} pixels.`,
     },
+    range_past_end: {
+        status: 416,
+        es: "El archivo termina antes de la parte solicitada.",
+        en: "The file ends before the part that was asked for.",
+    },
     damaged_file: {
         status: 422,
         es: "El archivo está vacío, dañado o incompleto. Elige otro.",

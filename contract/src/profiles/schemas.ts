@@ -52,7 +52,7 @@ export const profileInput = z.object({
     profession: professionInput,
     specialties: z
         .array(specialtyInput)
-        .max(PROFILE_LIMITS.specialties)
+        .max(PROFILE_LIMITS.specialties, { abort: true })
         .overwrite(tidySpecialties)
         .default([]),
     /** A municipality's INEGI code. */

@@ -1,7 +1,8 @@
+import { mediaErrors } from "@avalado/contract/media/errors"
 import { thumbnailOf } from "@avalado/contract/media/urls"
 import type { FastifyReply } from "fastify"
 import type { Context } from "../platform/context"
-import { found } from "../platform/errors"
+import { ApiError, found } from "../platform/errors"
 import type { ByteRange } from "../platform/storage/types"
 import { storageKeys, urlOf } from "./addresses"
 import { findServable } from "./attachments"
@@ -62,10 +63,8 @@ export async function serveFile(
     const { key, size } = found(isAllowed ? findCopy(row, url) : undefined)
     const range = rangeIn(headers.range ?? "", size)
     if (range && range.start >= size) {
-        return reply
-            .status(416)
-            .header("content-range", `bytes */${size}`)
-            .send()
+        reply.header("content-range", `bytes */${size}`)
+        throw new ApiError(mediaErrors.range_past_end)
     }
     const stream = found(await context.storage.read(key, range))
     if (range) {

@@ -53,6 +53,8 @@ function blameSender(error: NodeJS.ErrnoException): never {
 async function openForm(
     request: FastifyRequest,
 ): Promise<{ purpose: MediaPurpose; source: Readable }> {
+    // The parser would wait for good on a request that was abandoned before it began.
+    if (request.raw.destroyed) throw new ApiError(commonErrors.bad_request)
     const part = request.isMultipart()
         ? await request.file().catch(blameSender)
         : undefined

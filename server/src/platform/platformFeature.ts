@@ -2,6 +2,7 @@ import { sql } from "drizzle-orm"
 import { sweepAttempts } from "./attempts"
 import type { Context } from "./context"
 import type { Feature } from "./feature"
+import { refuseUnreadable } from "./http/unreadable"
 import { serveWebApp } from "./http/webApp"
 import { sweepIdempotencyKeys } from "./idempotency"
 
@@ -13,6 +14,7 @@ async function tidyHourly({ clock, database }: Context): Promise<void> {
 
 export const platformFeature: Feature = {
     async setUp({ http }, { db }) {
+        refuseUnreadable(http.server)
         http.get("/health", PUBLIC, async () => {
             await db.execute(sql`select 1`)
             return { status: "ok" }

@@ -16,10 +16,12 @@ import type { Context } from "../platform/context"
 import { ApiError, found } from "../platform/errors"
 import type { Feature } from "../platform/feature"
 import { languageOf } from "../platform/http/language"
+import { refuseConnection } from "../platform/http/unreadable"
 import { authenticateMember, Connection } from "./connection"
 import { createFrameReader, type FrameReader } from "./frames"
 import { type Hub, hubOf } from "./hub"
 import { readLastBlockAt } from "./lastBlock"
+import { socketUpgradesOf } from "./upgrades"
 
 export const MOST_SOCKETS_PER_ACCOUNT = 50
 const MOST_FRAME_BYTES = 64 * 1024
@@ -47,7 +49,10 @@ function addSocketRoute(
             // The token comes as a subprotocol, which the usual check does not read.
             config: { access: "public" },
             schema: { querystring: socketQuery },
+            // Only a refusal gets here, and nothing else would close its connection.
+            onResponse: async ({ raw }) => void raw.socket.destroy(),
             async preValidation(request) {
+                if (!request.ws) throw new ApiError(commonErrors.bad_request)
                 const caller = await authenticateMember(
                     context,
                     tokenOf(request),
@@ -112,6 +117,7 @@ export const realtimeFeature: Feature = {
         }, HEARTBEAT_MS).unref()
         await http.register(websocket, {
             options: {
+                server: socketUpgradesOf(http.server),
                 maxPayload: MOST_FRAME_BYTES,
                 handleProtocols: () => SOCKET_PROTOCOL,
             },
@@ -124,6 +130,9 @@ export const realtimeFeature: Feature = {
                 await reader.drain()
             },
         })
+        http.websocketServer.on("wsClientError", (_error, socket) =>
+            refuseConnection(socket),
+        )
         addSocketRoute(http, context, reader)
         route(realtimeApi.lastBlock, async ({ caller }) => ({
             lastBlockAt: await readLastBlockAt(context.db, caller.id),

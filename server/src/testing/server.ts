@@ -11,7 +11,7 @@ export interface TestServerOptions {
     environment?: Environment
 }
 
-async function startInstance(
+export async function startInstance(
     mode: Mode,
     environment: Environment,
     clock: TestClock,

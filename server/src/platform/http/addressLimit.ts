@@ -1,3 +1,4 @@
+import { commonErrors } from "@avalado/contract/core/errors"
 import rateLimit, {
     type FastifyRateLimitStore,
     type FastifyRateLimitStoreCtor,
@@ -6,6 +7,7 @@ import type { FastifyInstance } from "fastify"
 import { countAttempts } from "../attempts"
 import { MINUTE_MS } from "../clock"
 import type { Context } from "../context"
+import { ApiError } from "../errors"
 
 const REPORTS_PER_LIMIT = 50
 
@@ -65,6 +67,10 @@ export async function limitAddresses(
         global: false,
         max: context.settings.REQUESTS_PER_MINUTE,
         store: sharedCounts(context),
+    })
+    http.addHook("onRequest", async (request) => {
+        // A connection that is already lost has no address to count.
+        if (!request.ip) throw new ApiError(commonErrors.bad_request)
     })
     http.addHook("onRequest", http.rateLimit())
 }

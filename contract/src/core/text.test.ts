@@ -1,0 +1,19 @@
+import { expect, test } from "vitest"
+import { loginInput } from "../accounts/schemas"
+import { foldText, tidyLine } from "./text"
+
+// Putting so many accents in order would take minutes, and time the test out.
+const PILE = "\u0301\u0323".repeat(200_000)
+
+test("a pile of accents is cut before it is normalized", () => {
+    expect(tidyLine(`x${PILE}`).length).toBeLessThanOrEqual(31)
+    expect(foldText(`x${"\uff9e\u0301".repeat(200_000)}`).length).toBeLessThan(
+        40,
+    )
+    const typed = { email: "ana@example.test", password: `x${PILE}` }
+    expect(loginInput.parse(typed).password.length).toBeLessThanOrEqual(31)
+})
+
+test("accents typed apart from their letters are joined", () => {
+    expect(tidyLine("Mun\u0303oz Vie\u0323\u0302t")).toBe("Muñoz Việt")
+})
