@@ -1,5 +1,5 @@
 import { expect, test } from "vitest"
-import { loginInput } from "../accounts/schemas"
+import { displayNameInput, loginInput } from "../accounts/schemas"
 import { foldText, tidyLine } from "./text"
 
 // Putting so many accents in order would take minutes, and time the test out.
@@ -16,4 +16,8 @@ test("a pile of accents is cut before it is normalized", () => {
 
 test("accents typed apart from their letters are joined", () => {
     expect(tidyLine("Mun\u0303oz Vie\u0323\u0302t")).toBe("Muñoz Việt")
+})
+
+test("a name of blank letters is refused", () => {
+    expect(displayNameInput.safeParse("\u3164\u115f\uffa0").success).toBe(false)
 })

@@ -1,7 +1,7 @@
-// Control characters, lone surrogates and direction overrides cannot be typed,
-// and would break storage or disguise a name.
+// Control characters, lone surrogates, blank letters and direction overrides
+// cannot be typed, and would break storage or disguise a name.
 const UNPRINTABLE =
-    /(?![\t\n])[\p{Cc}\p{Cs}\u200b\u202a-\u202e\u2066-\u2069\ufeff]/gu
+    /(?![\t\n])[\p{Cc}\p{Cs}\u115f\u1160\u3164\uffa0\u200b\u202a-\u202e\u2066-\u2069\ufeff]/gu
 
 // No script stacks this many, and normalizing a pile takes its length squared.
 const PILED_ACCENTS = /([\p{M}\uff9e\uff9f]{30})[\p{M}\uff9e\uff9f]+/gu

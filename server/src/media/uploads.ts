@@ -53,11 +53,10 @@ function blameSender(error: NodeJS.ErrnoException): never {
 async function openForm(
     request: FastifyRequest,
 ): Promise<{ purpose: MediaPurpose; source: Readable }> {
+    if (!request.isMultipart()) throw invalidField("file", REQUIRED)
     // The parser would wait for good on a request that was abandoned before it began.
     if (request.raw.destroyed) throw new ApiError(commonErrors.bad_request)
-    const part = request.isMultipart()
-        ? await request.file().catch(blameSender)
-        : undefined
+    const part = await request.file().catch(blameSender)
     if (!part) throw invalidField("file", REQUIRED)
     const { purpose } = part.fields
     const form = check(uploadFields, {

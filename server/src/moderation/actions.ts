@@ -52,6 +52,8 @@ async function decide(
             throw new ApiError(moderationErrors.author_deleted)
         }
         await closeAccount(tx, context, authorId, "suspended")
+        // Posts and profiles are hidden with their author, but reviews are not.
+        if (targetType === "review") await removeContent(tx, decision)
     }
     await logStaffEvent(tx, {
         at,

@@ -26,7 +26,7 @@ test("a staff member is not shown the reports about them", async () => {
     )
 })
 
-test("suspending a deleted author is refused, so their review stays reported", async () => {
+async function reportReview() {
     const { professional, client, confirm } = await createPractice(server)
     const { id } = await confirm(client, at("09:00"))
     server.clock.set(at("10:00"))
@@ -44,11 +44,23 @@ test("suspending a deleted author is refused, so their review stays reported", a
             reason: "offensive",
         }),
     )
-    await ok(client.delete("/me"))
-
     const staff = await createStaff(server)
     const settle = (action: string) =>
         staff.post(`/staff/reports/${report.id}/${action}`)
+    return { professional, client, settle }
+}
+
+test("suspending the author of a reported review takes that review down", async () => {
+    const { professional, settle } = await reportReview()
+    await ok(settle("suspend"))
+    expect(
+        await ok(professional.get(`/professionals/${professional.id}/reviews`)),
+    ).toMatchObject({ items: [], ratingCount: 0 })
+})
+
+test("suspending a deleted author is refused, so their review stays reported", async () => {
+    const { client, settle } = await reportReview()
+    await ok(client.delete("/me"))
     expect((await settle("suspend")).body.code).toBe("author_deleted")
     expect((await ok(settle("remove"))).state).toBe("actioned")
 })

@@ -1,8 +1,10 @@
 import { reviewApi } from "@avalado/contract/reviews/endpoints"
+import { eq } from "drizzle-orm"
 import { readerOf } from "../booking/views"
 import type { Feature } from "../platform/feature"
 import { idempotencyKeyOf } from "../platform/idempotency"
 import { listReviews, writeReview } from "./reviews"
+import { reviews } from "./tables"
 
 export const reviewsFeature: Feature = {
     setUp(api, context) {
@@ -14,5 +16,14 @@ export const reviewsFeature: Feature = {
         api.route(reviewApi.list, (call) =>
             listReviews(context, readerOf(call), call.params.id, call.query),
         )
+        context.hooks.add({
+            // Nobody can read them any more, and they may name the person. Those by them stay.
+            async accountErased(tx, { userId }) {
+                await tx
+                    .update(reviews)
+                    .set({ text: "", hidden: true })
+                    .where(eq(reviews.professionalId, userId))
+            },
+        })
     },
 }

@@ -1,10 +1,13 @@
+import { eq } from "drizzle-orm"
 import { expect, test } from "vitest"
 import { updateUser } from "../accounts/users"
+import { ERASURE_DELAY_MS } from "../moderation/erasure"
 import { at, createPractice } from "../testing/booking"
 import { createClient } from "../testing/people"
 import { ok } from "../testing/requests"
 import { useServer } from "../testing/useServer"
 import { hideReview } from "./ratings"
+import { reviews } from "./tables"
 
 const server = useServer()
 const PRAISE = { stars: 5, text: "Muy atento y puntual." }
@@ -117,4 +120,16 @@ test("a review outlives a block and its author's account", async () => {
     expect((await ok(professional.get(path))).items).toMatchObject([
         { ...PRAISE, authorName: "Former user", clientId: null },
     ])
+})
+
+test("the reviews about a professional are erased with their account", async () => {
+    const { professional, visits } = await completeVisits(1)
+    await ok(visits[0].review({ stars: 5, text: "Pablo me atendió bien." }))
+    await ok(professional.delete("/me"))
+    server.clock.advance(ERASURE_DELAY_MS)
+    await server.sweep()
+    const isAboutThem = eq(reviews.professionalId, professional.id)
+    expect(
+        await server.db.select().from(reviews).where(isAboutThem),
+    ).toMatchObject([{ text: "" }])
 })
