@@ -28,7 +28,6 @@ const INVALID: Localized = {
 
 function describeMinimum(origin: string, minimum: number): Localized {
     if (origin === "string") {
-        if (minimum === 1) return REQUIRED
         return {
             es: `Escribe al menos ${minimum} caracteres.`,
             en: `Write at least ${minimum} characters.`,
@@ -58,6 +57,7 @@ function describeIssue(issue: Issue): Localized {
         case "custom":
             return issue.params?.text ?? INVALID
         case "too_small":
+            if (issue.input === "") return REQUIRED
             return describeMinimum(issue.origin, Number(issue.minimum))
         case "too_big":
             return describeMaximum(issue.origin, Number(issue.maximum))

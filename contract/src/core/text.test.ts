@@ -1,5 +1,6 @@
 import { expect, test } from "vitest"
 import { displayNameInput, loginInput } from "../accounts/schemas"
+import { check, REQUIRED } from "./issues"
 import { foldText, tidyLine } from "./text"
 
 // Putting so many accents in order would take minutes, and time the test out.
@@ -20,4 +21,11 @@ test("accents typed apart from their letters are joined", () => {
 
 test("a name of blank letters is refused", () => {
     expect(displayNameInput.safeParse("\u3164\u115f\uffa0").success).toBe(false)
+})
+
+test("a blank text is asked for, whatever its least length", () => {
+    expect(check(displayNameInput, "  ")).toEqual({
+        isValid: false,
+        fields: { body: REQUIRED },
+    })
 })

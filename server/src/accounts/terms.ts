@@ -27,6 +27,7 @@ export async function acceptTerms(
     }
     const isNewCaller = and(
         eq(users.id, caller.id),
+        eq(users.status, "active"),
         isNull(users.termsAcceptedAt),
     )
     if (!isAdultOn(birthDate, today)) {

@@ -1,6 +1,7 @@
 import { and, eq, ne } from "drizzle-orm"
 import { accessChanged } from "../accounts/sessions"
 import { users } from "../accounts/tables"
+import { updateUser } from "../accounts/users"
 import { publish } from "../platform/bus"
 import type { Context } from "../platform/context"
 import type { Db } from "../platform/database/types"
@@ -27,11 +28,7 @@ export async function closeAccount(
 ): Promise<void> {
     const [closed] = await tx
         .update(users)
-        .set({
-            status,
-            closedAt: clock.now(),
-            ...(status === "deleted" && SIGN_IN_AND_PERSON),
-        })
+        .set({ status, closedAt: clock.now() })
         .where(
             and(
                 eq(users.id, userId),
@@ -42,5 +39,8 @@ export async function closeAccount(
         .returning({ id: users.id })
     if (!closed) return
     await hooks.run("accountClosed", tx, { userId, status })
+    // Last, since changing a unique column locks out every row that refers to
+    // this one, and would deadlock with a notice that the hooks wait for.
+    if (status === "deleted") await updateUser(tx, userId, SIGN_IN_AND_PERSON)
     await publish(tx, accessChanged, { userId })
 }

@@ -13,7 +13,7 @@ const BATCHES_PER_SWEEP = 100
 const MOST_TRIES = 48
 
 const FOOTER: Localized = {
-    es: "Puedes desactivar estos avisos en Configuración.",
+    es: "Puedes desactivar estos avisos en Ajustes.",
     en: "You can turn these notices off in Settings.",
 }
 

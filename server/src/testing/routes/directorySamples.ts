@@ -114,7 +114,7 @@ export const DIRECTORY_SAMPLES: Samples = {
         body: {
             kind: "license",
             profession: "dentista",
-            after: (await staff()).id,
+            skipped: [(await staff()).id],
         },
     }),
     "GET /staff/cases/:professionalId": naming("professionalId", (scene) =>
