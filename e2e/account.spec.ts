@@ -4,6 +4,7 @@ import { addDays, format, subYears } from "date-fns"
 import { eq } from "drizzle-orm"
 import { ACCESS_LIFE_MS } from "../server/src/accounts/sessions"
 import { users } from "../server/src/accounts/tables"
+import { button } from "./support/controls"
 import {
     createClient,
     createProfessional,
@@ -13,8 +14,6 @@ import {
 
 const PASSWORD = "una frase larga"
 const newEmail = () => `${crypto.randomUUID()}@example.test`
-const button = (page: Page, name: string | RegExp) =>
-    page.getByRole("button", { name, exact: true })
 const heading = (page: Page, name: string) =>
     page.getByRole("heading", { name, exact: true })
 
@@ -202,10 +201,7 @@ test("a wrong code is typed over, and a double tap on Continue does not skip the
     await expect(page.getByRole("alert")).toBeVisible()
     await page.keyboard.type("123456")
 
-    await page.getByLabel("Name").fill("Ana López")
-    await page.getByLabel("Date of birth").fill("1990-05-17")
-    await page.getByRole("checkbox").click()
-    await page.getByRole("button", { name: "Continue" }).click()
+    await acceptTerms(page, "Ana López")
     const role = page.getByRole("radio", { name: /I am a professional/ })
     await expect(role).toBeVisible()
     await page.mouse.down({ clickCount: 2 })

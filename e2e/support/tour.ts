@@ -60,6 +60,7 @@ function watchLoading(page: Page) {
         name: /^(Cargando|Loading)$/,
     })
     return async function settle() {
+        await page.waitForFunction(() => document.body.innerText.trim() !== "")
         lastChange = Date.now()
         const isSettled = async () =>
             pending.size === 0 &&
@@ -90,11 +91,21 @@ export async function goToStop(page: Page, server: TestServer, stop: Stop) {
         typeof stop.path === "string" ? stop.path : await stop.path(tools)
     const settle = watchLoading(page)
     await page.goto(new URL(path, `${server.url}/app/`).href)
-    await page.waitForFunction(() => document.body.innerText.trim() !== "")
     await settle()
     if (!stop.act) return
     await stop.act(page, tools)
     await settle()
+}
+
+/** As if the browser's text size had been set to 200%. */
+export async function reloadWithLargeText(page: Page) {
+    const devTools = await page.context().newCDPSession(page)
+    await devTools.send("Page.enable")
+    await devTools.send("Page.setFontSizes", { fontSizes: { standard: 32 } })
+    const settle = watchLoading(page)
+    await page.reload()
+    await settle()
+    await expect(page.locator("html")).toHaveCSS("font-size", "32px")
 }
 
 /** Text and controls that pass the window's edge, other than in a strip that scrolls sideways. */

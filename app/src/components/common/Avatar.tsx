@@ -1,3 +1,4 @@
+import { withoutTitles } from "@avalado/contract/verification/names"
 import { Image } from "expo-image"
 import { memo, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
@@ -16,7 +17,7 @@ interface AvatarProps {
 
 /** Skips titles such as "Dra.", and particles such as "de". */
 function initialsOf(name: string): string {
-    const words = name
+    const words = withoutTitles(name)
         .split(/\s+/)
         .filter((word) => /^\p{L}/u.test(word) && !word.endsWith("."))
     const capitalized = words.filter((word) => /^\p{Lu}/u.test(word))

@@ -40,7 +40,8 @@ export function Button({
     const styles = useStyles()
     const { press, isBusy } = usePress(onPress)
     const isWaiting = isLoading || isBusy
-    const isSmall = isCompact || variant === "link" || variant === "dangerLink"
+    const isLink = variant === "link" || variant === "dangerLink"
+    const isSmall = isCompact || isLink
     const ink = INKS[variant]
     return (
         <Touchable
@@ -64,7 +65,7 @@ export function Button({
                 variant={isSmall ? "label" : "strong"}
                 weight="semibold"
                 color={ink}
-                align="center"
+                align={isLink ? "left" : "center"}
             >
                 {label}
             </AppText>

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react"
 import { useTranslation } from "react-i18next"
+import { useAnnouncement } from "../../hooks/useAnnouncement"
 import { AppText } from "./AppText"
 import { Row } from "./Row"
 import { Stack } from "./Stack"
@@ -20,6 +21,7 @@ interface FieldFrameProps extends Partial<
     Pick<FieldProps<never>, "label" | "error" | "hint" | "isOptional">
 > {
     counter?: string
+    noteId?: string
     children: ReactNode
 }
 
@@ -30,9 +32,11 @@ export function FieldFrame({
     hint,
     isOptional,
     counter,
+    noteId,
     children,
 }: FieldFrameProps): ReactElement {
     const { t } = useTranslation()
+    useAnnouncement(error)
     const note = error || hint
     return (
         <Stack gap="xs">
@@ -54,6 +58,7 @@ export function FieldFrame({
                         {!!note && (
                             <AppText
                                 key={note}
+                                id={noteId}
                                 variant="small"
                                 color={error ? "danger" : "muted"}
                                 role={error ? "alert" : undefined}

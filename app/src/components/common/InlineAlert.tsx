@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from "react"
-import { StyleSheet } from "react-native"
+import { StyleSheet, View } from "react-native"
 import { type Tone, TONE_INKS } from "../../config/theme/palettes"
 import { RADIUS, SPACE } from "../../config/theme/tokens"
+import { useAnnouncement } from "../../hooks/useAnnouncement"
 import { useTheme } from "../../hooks/useTheme"
 import { AppText } from "./AppText"
 import { Icon, type IconName } from "./Icon"
@@ -34,13 +35,15 @@ export function InlineAlert({
     action,
 }: InlineAlertProps): ReactElement | null {
     const wash = { backgroundColor: useTheme().washes[tone] }
+    const isUrgent = tone === "danger"
+    useAnnouncement(isUrgent && message)
     if (!message) return null
     return (
         <Row
             gap="ms"
             align="flex-start"
-            role={tone === "danger" ? "alert" : undefined}
-            aria-live="polite"
+            role={isUrgent ? "alert" : undefined}
+            aria-live={isUrgent ? undefined : "polite"}
             style={[styles.alert, wash]}
         >
             <Icon name={icon} size={20} color={TONE_INKS[tone]} />
@@ -55,12 +58,14 @@ export function InlineAlert({
                     </AppText>
                 )}
                 <AppText variant="small">{message}</AppText>
-                {action}
+                {!!action && <View style={styles.action}>{action}</View>}
             </Stack>
         </Row>
     )
 }
 
 const styles = StyleSheet.create({
+    // A link's 44-high target brings its own room.
+    action: { maxWidth: "100%", marginBottom: -SPACE.sm },
     alert: { padding: SPACE.ms, borderRadius: RADIUS.md },
 })

@@ -19,7 +19,8 @@ export function Spinner({
     const { colors } = useTheme()
     return (
         <ActivityIndicator
-            aria-label={t("loading")}
+            accessible
+            accessibilityLabel={t("loading")}
             color={colors[color]}
             size={isInline ? "small" : "large"}
             style={!isInline && styles.block}

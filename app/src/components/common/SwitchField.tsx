@@ -1,6 +1,7 @@
 import type { ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import { SIZE, SPACE } from "../../config/theme/tokens"
+import { useFieldNote } from "../../hooks/useFieldNote"
 import { useIsCramped } from "../../hooks/useTextRoom"
 import { AppText } from "./AppText"
 import { FieldFrame, type FieldProps } from "./FieldFrame"
@@ -16,14 +17,19 @@ export function SwitchField({
     hint,
     isDisabled,
 }: FieldProps<boolean>): ReactElement {
+    const { noteId, described } = useFieldNote(hint)
     const isCramped = useIsCramped()
     return (
-        <FieldFrame error={error} hint={isCramped ? hint : undefined}>
+        <FieldFrame
+            noteId={isCramped ? noteId : undefined}
+            error={error}
+            hint={isCramped ? hint : undefined}
+        >
             <Touchable
                 role="switch"
                 aria-checked={value}
                 aria-label={label}
-                accessibilityHint={hint}
+                {...described}
                 onPress={() => onChange(!value)}
                 isDisabled={isDisabled}
                 style={styles.row}
@@ -31,7 +37,7 @@ export function SwitchField({
                 <Stack grow gap="none">
                     <AppText weight="medium">{label}</AppText>
                     {!!hint && !isCramped && (
-                        <AppText variant="small" color="muted">
+                        <AppText id={noteId} variant="small" color="muted">
                             {hint}
                         </AppText>
                     )}

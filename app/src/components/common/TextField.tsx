@@ -2,6 +2,7 @@ import { tidyParagraph } from "@avalado/contract/core/text"
 import { type ReactElement, type ReactNode, type Ref, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { TextInput, type TextInputProps, View } from "react-native"
+import { useFieldNote } from "../../hooks/useFieldNote"
 import { useTheme } from "../../hooks/useTheme"
 import { FieldFrame, type FieldProps } from "./FieldFrame"
 import { useFieldStyles } from "./fieldStyles"
@@ -41,12 +42,14 @@ export function TextField({
     const styles = useFieldStyles()
     const [isFocused, setIsFocused] = useState(false)
     const [isRevealed, setIsRevealed] = useState(false)
+    const { noteId, described } = useFieldNote(error || hint)
     const text = value ?? ""
     return (
         <FieldFrame
             label={label}
             error={error}
             hint={hint}
+            noteId={noteId}
             isOptional={isOptional}
             counter={
                 limit
@@ -66,6 +69,7 @@ export function TextField({
                     ref={focusRef}
                     aria-label={label}
                     aria-invalid={!!error}
+                    {...described}
                     value={text}
                     onChangeText={onChange}
                     readOnly={isDisabled}

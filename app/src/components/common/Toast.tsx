@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from "react"
 import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
-import { RADIUS, SIZE, SPACE } from "../../config/theme/tokens"
+import { RADIUS, SPACE } from "../../config/theme/tokens"
 import { createStyles } from "../../hooks/useTheme"
 import { type ToastMessage, useOverlayStore } from "../../store/overlayStore"
 import { AppText } from "./AppText"
@@ -11,10 +11,10 @@ import { Rise } from "./Rise"
 const BASE_MS = 2500
 const MS_PER_CHARACTER = 50
 
-/** At the top, where neither the keyboard nor a pinned button is. */
+/** Over the title row, where it hides no content, keyboard or pinned button. */
 export function Toast({ toast }: { toast: ToastMessage }): ReactElement {
     const styles = useStyles()
-    const place = { top: useSafeAreaInsets().top + SIZE.tabBar }
+    const place = { top: useSafeAreaInsets().top + SPACE.ms }
 
     useEffect(() => {
         const timer = setTimeout(

@@ -50,6 +50,7 @@ export function AuthenticatorKey({
             </AppText>
             <Image
                 source={data.qrImage}
+                accessible
                 accessibilityLabel={t("factor.picture")}
                 cachePolicy="none"
                 style={styles.picture}
