@@ -88,5 +88,7 @@ export async function planBadInput(
             batches.push({ row, token, shots })
         }
     }
-    return batches
+    // This route claims whichever case waits, which may be another batch's.
+    const rank = ({ row }: Batch) => Number(row.path === "/staff/queue/next")
+    return batches.sort((a, b) => rank(a) - rank(b))
 }
