@@ -10,6 +10,8 @@ import { Carousel, type CarouselRef } from "react-native-reanimated-carousel"
 import { useReducedMotion } from "../../../hooks/useReducedMotion"
 
 const SWIPE_START = 12
+/** How long a flick carries on. However hard, it moves by one story. */
+const FLICK_SECONDS = 0.2
 
 interface StoryCarouselProps {
     stories: Story[]
@@ -72,7 +74,12 @@ export function StoryCarousel({
                             onConfigurePanGesture={(pan) =>
                                 pan.activeOffsetX([-SWIPE_START, SWIPE_START])
                             }
-                            onSnapToItem={onMove}
+                            // The default mode springs back from any drag that stops before it is let go.
+                            snapMode="nearest"
+                            snapMomentum={FLICK_SECONDS}
+                            onSnapToItem={(reached) =>
+                                onMove(index + Math.sign(reached - index))
+                            }
                             renderItem={({ item }) => renderStory(item)}
                             style={size}
                         />
