@@ -55,6 +55,9 @@ test("Acceptance 4: the hours give two slots, and a booking leaves one", async (
         { note: "Primera vez", priceMxn: 1200.5 },
     ])
 
+    await desk.goto(`${server.url}/app/notifications`)
+    await expect(button(desk, /Carla Cliente.*February 1.*09:00/)).toBeVisible()
+
     const other = await openAnother(second, `pro/${professional.id}/book`)
     await expect(times(other)).toHaveText(["10:00"])
 })

@@ -1,7 +1,7 @@
 import { writePdf } from "../server/src/demo/content/pdf"
 import { makeImage } from "../server/src/testing/media"
 import { idsIn, publish } from "../server/src/testing/posts"
-import { compose, recordVideo } from "./support/composer"
+import { chooseImage, chooseVideo, compose } from "./support/composer"
 import {
     button,
     chooseFile,
@@ -32,14 +32,7 @@ test("all four types are published and viewed, and the author deletes one", asyn
     }
 
     await compose(page, "post", "Image")
-    await chooseFile(
-        page,
-        "Choose image",
-        "room.jpg",
-        "image/jpeg",
-        await makeImage(1600, 1000),
-    )
-    await expect(shown(page, "room.jpg")).toBeVisible()
+    await chooseImage(page, 1600, 1000)
     await publishAndOpen("The waiting room")
     await expect(page.getByRole("img", { name: "Image" })).toHaveJSProperty(
         "naturalWidth",
@@ -52,14 +45,7 @@ test("all four types are published and viewed, and the author deletes one", asyn
     )
 
     await compose(page, "post", "Video")
-    await chooseFile(
-        page,
-        "Choose video",
-        "tour.mp4",
-        "video/mp4",
-        await recordVideo(page, "video/mp4"),
-    )
-    await expect(shown(page, "tour.mp4")).toBeVisible()
+    await chooseVideo(page, "mp4")
     await publishAndOpen("A short tour")
     await expect(page.locator("video")).toHaveJSProperty("ended", true)
     await expect(page.locator("video")).toHaveJSProperty("videoWidth", 300)
@@ -107,14 +93,7 @@ test("a failed upload keeps the draft across a restart, and a lost reply publish
         Buffer.concat([await makeImage()], 11_000_000),
     )
     await expect(shown(page, /over 10 MB/)).toBeVisible()
-    await chooseFile(
-        page,
-        "Choose image",
-        "room.jpg",
-        "image/jpeg",
-        await makeImage(),
-    )
-    await expect(shown(page, "room.jpg")).toBeVisible()
+    await chooseImage(page)
     await page.getByRole("textbox", { name: "Caption" }).fill("Second try")
 
     await page.context().setOffline(true)
@@ -199,14 +178,7 @@ test("the composer shows a wrong field, and neither Back nor Cancel loses an upl
     await button(page, "Publish").click()
     await expect(shown(page, "Choose a file.")).toBeInViewport()
 
-    await chooseFile(
-        page,
-        "Choose image",
-        "room.jpg",
-        "image/jpeg",
-        await makeImage(),
-    )
-    await expect(shown(page, "room.jpg")).toBeVisible()
+    await chooseImage(page)
     await holdRequest(page, "**/media")
     await button(page, "Publish").click()
     await expect(button(page, "Cancel")).toBeVisible()

@@ -1,7 +1,8 @@
+import type { Page } from "@playwright/test"
 import { DAY_MS } from "../server/src/platform/clock"
 import { publish, publishImage } from "../server/src/testing/posts"
-import { compose, recordVideo } from "./support/composer"
-import { button, chooseFile, shown } from "./support/controls"
+import { chooseVideo, compose } from "./support/composer"
+import { button, shown } from "./support/controls"
 import {
     createClient,
     createProfessional,
@@ -9,6 +10,19 @@ import {
     ok,
     test,
 } from "./support/fixtures"
+
+/** As when the app leaves the front, or returns to it. */
+const setHidden = (page: Page, isHidden: boolean) =>
+    page.evaluate(
+        (value) => {
+            Object.defineProperty(document, "visibilityState", {
+                value,
+                configurable: true,
+            })
+            dispatchEvent(new Event("visibilitychange"))
+        },
+        isHidden ? "hidden" : "visible",
+    )
 
 test("Acceptance 7: a story is visible to followers, and 24 hours later it is gone", async ({
     server,
@@ -49,7 +63,7 @@ test("Acceptance 7: a story is visible to followers, and 24 hours later it is go
     await expect(button(follower, /tories by/)).toHaveCount(0)
 })
 
-test("stories go on by button, swipe or tap, and when a video ends", async ({
+test("stories go on by button, swipe or tap, and when a video ends, but not in the background", async ({
     server,
     open,
 }) => {
@@ -58,32 +72,39 @@ test("stories go on by button, swipe or tap, and when a video ends", async ({
     await publishImage(author, { surface: "story", caption: "Second" })
     const page = await open(author, "home")
     await compose(page, "story", "Video")
-    await chooseFile(
-        page,
-        "Choose video",
-        "hi.webm",
-        "video/webm",
-        await recordVideo(page, "video/webm"),
-    )
-    await expect(shown(page, "hi.webm")).toBeVisible()
+    await chooseVideo(page, "webm")
     await button(page, "Publish").click()
     await expect(shown(page, "Story published")).toBeVisible()
 
     await button(page, /^Stories by/).click()
     await button(page, "Pause").click()
     await expect(shown(page, "First")).toBeInViewport()
-    await page.mouse.move(340, 400)
-    await page.mouse.down()
-    await page.mouse.move(40, 400, { steps: 10 })
-    await page.mouse.up()
-    await expect(page.getByRole("img", { name: "Story 2 of 3" })).toBeVisible()
-    await button(page, "Previous story").click()
-    await expect(shown(page, "First")).toBeInViewport()
+    // A flick, then a drag that stops before it is let go.
+    for (const restMs of [0, 200]) {
+        await page.mouse.move(340, 400)
+        await page.mouse.down()
+        await page.mouse.move(40, 400, { steps: 10 })
+        await page.waitForTimeout(restMs)
+        await page.mouse.up()
+        await expect(
+            page.getByRole("img", { name: "Story 2 of 3" }),
+        ).toBeVisible()
+        await button(page, "Previous story").click()
+        await expect(shown(page, "First")).toBeInViewport()
+    }
     await page.mouse.click(300, 400)
     await expect(shown(page, "Second")).toBeVisible()
     await button(page, "Next story").click()
     await expect(page.locator("video")).toBeInViewport()
+    await setHidden(page, true)
     await button(page, "Resume").click()
+    await expect(button(page, "Pause")).toBeVisible()
+    expect(
+        await page
+            .locator("video")
+            .evaluate((video: HTMLVideoElement) => video.paused),
+    ).toBe(true)
+    await setHidden(page, false)
     await expect(page).toHaveURL(/home$/)
 })
 
@@ -109,7 +130,7 @@ test("a story stays in view when an earlier one goes, and is marked seen after a
     await expect(page.getByRole("img", { name: "Story 2 of 3" })).toBeVisible()
 
     await ok(author.delete(`/posts/${first.id}`))
-    await page.evaluate(() => dispatchEvent(new Event("visibilitychange")))
+    await setHidden(page, false)
     await expect(page.getByRole("img", { name: "Story 1 of 2" })).toBeVisible()
     await expect(shown(page, "Second")).toBeInViewport()
 

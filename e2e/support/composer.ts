@@ -1,5 +1,6 @@
-import type { Page } from "@playwright/test"
-import { button } from "./controls"
+import { expect, type Page } from "@playwright/test"
+import { makeImage } from "../../server/src/testing/media"
+import { button, chooseFile, shown } from "./controls"
 
 export async function compose(
     page: Page,
@@ -12,7 +13,7 @@ export async function compose(
 }
 
 /** About a second of real video, from the browser's own encoder. */
-export async function recordVideo(page: Page, mimeType: string) {
+async function recordVideo(page: Page, mimeType: string) {
     const bytes = await page.evaluate(async (mimeType) => {
         const canvas = document.createElement("canvas")
         const pen = canvas.getContext("2d")!
@@ -30,4 +31,27 @@ export async function recordVideo(page: Page, mimeType: string) {
         return [...new Uint8Array(await (await recorded).data.arrayBuffer())]
     }, mimeType)
     return Buffer.from(bytes)
+}
+
+export async function chooseVideo(page: Page, format: "mp4" | "webm") {
+    const [name, type] = [`tour.${format}`, `video/${format}`]
+    await chooseFile(
+        page,
+        "Choose video",
+        name,
+        type,
+        await recordVideo(page, type),
+    )
+    await expect(shown(page, name)).toBeVisible()
+}
+
+export async function chooseImage(page: Page, width?: number, height?: number) {
+    await chooseFile(
+        page,
+        "Choose image",
+        "room.jpg",
+        "image/jpeg",
+        await makeImage(width, height),
+    )
+    await expect(shown(page, "room.jpg")).toBeVisible()
 }

@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test"
+import { expect, type Page } from "@playwright/test"
 import { makeImage } from "../../server/src/testing/media"
 import {
     createClient,
@@ -46,7 +46,19 @@ export const stops: Stop[] = [
         },
     },
     { name: "image post", as: "professional", path: postOfType("image") },
-    { name: "video post", as: "client", path: postOfType("video") },
+    {
+        name: "video post",
+        as: "client",
+        path: postOfType("video"),
+        async act(page) {
+            // The tour asks for less motion, so it waits for Play.
+            await expect(page.locator("video")).toHaveJSProperty(
+                "videoWidth",
+                480,
+            )
+            await expect(page.locator("video")).toHaveJSProperty("paused", true)
+        },
+    },
     { name: "pdf post", as: "client", path: postOfType("pdf") },
     {
         name: "posts of a profile",

@@ -19,7 +19,7 @@ export interface BookingTexts {
     /** "09:00–10:00", with the zone where it differs. */
     hours(slot: Slot): string
     /** "lun 8 de feb, 09:00–10:00" */
-    when(slot: Slot): string
+    when(slot: Slot, separator?: string): string
     state(appointment: Appointment): string
 }
 
@@ -51,11 +51,11 @@ export function useBookingTexts(): BookingTexts {
             const hours = `${slot.localTime}–${slot.localEndTime}`
             return zone ? `${hours} (${zone})` : hours
         },
-        when(slot) {
+        when(slot, separator = ", ") {
             const year = slot.localDate.slice(0, 4)
             const isThisYear = Number(year) === new Date().getFullYear()
             const date = format.date(slot.localDate, "weekdayShort")
-            return `${date}${isThisYear ? "" : ` ${year}`}, ${texts.hours(slot)}`
+            return `${date}${isThisYear ? "" : ` ${year}`}${separator}${texts.hours(slot)}`
         },
         state: (appointment) =>
             t(

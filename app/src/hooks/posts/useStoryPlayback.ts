@@ -11,7 +11,7 @@ import {
 import { useOverlayStore } from "../../store/overlayStore"
 import { useSafetyStore } from "../../store/safetyStore"
 import type { StoryGroup } from "../../utils/storyGroups"
-import { useIsAppActive } from "../chat/useIsAppActive"
+import { useIsAppActive } from "../useIsAppActive"
 import { useReducedMotion } from "../useReducedMotion"
 
 export interface StoryPlayback {

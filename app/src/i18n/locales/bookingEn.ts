@@ -8,6 +8,7 @@ export const bookingEn = {
         none: "No services listed yet.",
         gone: "This service no longer exists",
         needsHours: "Nobody can book you until you set your hours.",
+        needsService: "Nobody can book you until you add a service.",
         setHours: "Set hours",
         name: "Service name",
         nameExample: "First consultation",

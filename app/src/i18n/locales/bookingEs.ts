@@ -8,6 +8,7 @@ export const bookingEs = {
         none: "Aún no publica servicios.",
         gone: "Este servicio ya no existe",
         needsHours: "Nadie puede agendarte hasta que definas tu horario.",
+        needsService: "Nadie puede agendarte hasta que agregues un servicio.",
         setHours: "Definir horario",
         name: "Nombre del servicio",
         nameExample: "Consulta de primera vez",

@@ -8,7 +8,7 @@ import { Screen } from "../../components/common/Screen"
 import { StatusCard } from "../../components/common/StatusCard"
 import { AppointmentActions } from "../../components/features/booking/AppointmentActions"
 import { Fact } from "../../components/features/booking/Fact"
-import { STATE_LOOKS } from "../../components/features/booking/stateLooks"
+import { STATE_LOOKS } from "../../components/features/booking/looks"
 import { VisitFacts } from "../../components/features/booking/VisitFacts"
 import { KEEP_CURRENT } from "../../hooks/booking/appointmentReads"
 import {

@@ -31,7 +31,6 @@ export function ServicesScreen(): ReactElement {
         }
         return (
             <Stack gap="sm">
-                {" "}
                 {availability.data?.rules.length === 0 && (
                     <InlineAlert
                         tone="warning"

@@ -4,12 +4,16 @@ import {
     otherSideOf,
     useBookingTexts,
 } from "../../../hooks/booking/useBookingTexts"
+import { useTextRoom } from "../../../hooks/useTextRoom"
 import { goTo } from "../../../navigation/navigate"
 import { capitalize } from "../../../utils/format"
 import { AppText } from "../../common/AppText"
 import { StatusCard } from "../../common/StatusCard"
 import { AppointmentActions } from "./AppointmentActions"
-import { STATE_LOOKS } from "./stateLooks"
+import { STATE_LOOKS } from "./looks"
+
+// With less, the line would break inside the hours.
+const ONE_LINE_ROOM = 360
 
 interface AppointmentCardProps {
     appointment: Appointment
@@ -23,9 +27,10 @@ export function AppointmentCard({
 }: AppointmentCardProps): ReactElement {
     const texts = useBookingTexts()
     const { id, state, serviceName, side, note } = appointment
+    const separator = useTextRoom() < ONE_LINE_ROOM ? "\n" : undefined
     const when = isDateHidden
         ? texts.hours(appointment)
-        : capitalize(texts.when(appointment))
+        : capitalize(texts.when(appointment, separator))
     return (
         <StatusCard
             {...STATE_LOOKS[state]}

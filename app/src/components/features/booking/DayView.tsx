@@ -1,12 +1,11 @@
 import type { CalendarWeek } from "@avalado/contract/booking/appointments"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
-import { goTo } from "../../../navigation/navigate"
-import { EmptyState } from "../../common/EmptyState"
 import { Stack } from "../../common/Stack"
 import { AppointmentCard } from "./AppointmentCard"
 import { DayGrid } from "./DayGrid"
 import { DayHeading } from "./DayHeading"
+import { EmptyDay } from "./EmptyDay"
 
 interface DayViewProps {
     week: CalendarWeek
@@ -17,16 +16,6 @@ interface DayViewProps {
 export function DayView({ week, date, onChange }: DayViewProps): ReactElement {
     const { t } = useTranslation("booking")
     const day = week.days.find((other) => other.date === date)
-    const hasHours = week.days.some(
-        ({ hours, isBlocked }) => hours.length > 0 || isBlocked,
-    )
-    const askForHours = {
-        detail: t("services.needsHours"),
-        action: {
-            label: t("services.setHours"),
-            onPress: () => goTo("Availability"),
-        },
-    }
     return (
         <>
             <DayGrid
@@ -53,13 +42,7 @@ export function DayView({ week, date, onChange }: DayViewProps): ReactElement {
                     ))}
                 </Stack>
             )}
-            {day?.appointments.length === 0 && (
-                <EmptyState
-                    icon="calendar-blank-outline"
-                    message={t("calendar.emptyDay")}
-                    {...(!hasHours && askForHours)}
-                />
-            )}
+            {day?.appointments.length === 0 && <EmptyDay week={week} />}
         </>
     )
 }

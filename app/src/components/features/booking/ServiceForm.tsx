@@ -24,7 +24,7 @@ import { SelectField } from "../../common/SelectField"
 import { TextField } from "../../common/TextField"
 import { DeleteServiceButton } from "./DeleteServiceButton"
 import { FormFooter } from "./FormFooter"
-import { FORMAT_ICONS } from "./ServiceRow"
+import { FORMAT_ICONS } from "./looks"
 
 const DURATIONS = Array.from(
     {

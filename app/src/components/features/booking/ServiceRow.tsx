@@ -1,16 +1,11 @@
-import type { Service, ServiceFormat } from "@avalado/contract/booking/services"
+import type { Service } from "@avalado/contract/booking/services"
 import type { ReactElement } from "react"
 import { useBookingTexts } from "../../../hooks/booking/useBookingTexts"
 import { useIsCramped } from "../../../hooks/useTextRoom"
 import { AppText } from "../../common/AppText"
-import { Icon, type IconName } from "../../common/Icon"
+import { Icon } from "../../common/Icon"
 import { ListRow } from "../../common/ListRow"
-
-export const FORMAT_ICONS: Record<ServiceFormat, IconName> = {
-    in_person: "office-building-outline",
-    online: "video-outline",
-    home_visit: "home-outline",
-}
+import { FORMAT_ICONS } from "./looks"
 
 interface ServiceRowProps {
     service: Service

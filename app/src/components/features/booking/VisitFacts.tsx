@@ -6,7 +6,7 @@ import { useFormat } from "../../../hooks/useFormat"
 import { capitalize } from "../../../utils/format"
 import { Card } from "../../common/Card"
 import { Fact } from "./Fact"
-import { FORMAT_ICONS } from "./ServiceRow"
+import { FORMAT_ICONS } from "./looks"
 
 interface VisitFactsProps {
     slot: Slot

@@ -11,7 +11,7 @@ import { Row } from "../../common/Row"
 import { Stack } from "../../common/Stack"
 import { Tag } from "../../common/Tag"
 import { DayHeading } from "./DayHeading"
-import { STATE_LOOKS } from "./stateLooks"
+import { STATE_LOOKS } from "./looks"
 
 export function WeekView({ week }: { week: CalendarWeek }): ReactElement {
     const texts = useBookingTexts()

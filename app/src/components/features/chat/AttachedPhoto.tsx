@@ -25,6 +25,7 @@ export function AttachedPhoto({
         <Row gap="ms">
             <Image
                 source={{ uri }}
+                accessible
                 accessibilityLabel={t("thread.image")}
                 style={styles.preview}
             />

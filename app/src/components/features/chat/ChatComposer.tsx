@@ -23,7 +23,8 @@ export function ChatComposer({ peerId }: { peerId: string }): ReactElement {
         queue.some(({ toUserId, refusal }) => toUserId === peerId && !refusal),
     )
     const isCutOff = !useIsConnected() && isOnline && isWaiting
-    const { photo, progress } = composer
+    const { file, progress, pickProblem, uploadError, attach, detach } =
+        composer.photo
     // Not awaited: a text is queued at once, and an upload shows its own progress.
     const send = (): void => void composer.send()
 
@@ -36,11 +37,11 @@ export function ChatComposer({ peerId }: { peerId: string }): ReactElement {
                     message={t("thread.reconnecting")}
                 />
             )}
-            <PickerNotice problem={composer.pickProblem} />
+            <PickerNotice problem={pickProblem} />
             <InlineAlert tone="danger" message={composer.complaint} />
             <InlineAlert
                 tone="danger"
-                message={composer.uploadError}
+                message={uploadError}
                 action={
                     <Button
                         variant="link"
@@ -49,12 +50,12 @@ export function ChatComposer({ peerId }: { peerId: string }): ReactElement {
                     />
                 }
             />
-            {photo && <OfflineNotice message={t("composer.photoOffline")} />}
-            {photo && (
+            {file && <OfflineNotice message={t("composer.photoOffline")} />}
+            {file && (
                 <AttachedPhoto
-                    uri={photo.uri}
+                    uri={file.uri}
                     progress={progress}
-                    onRemove={composer.detach}
+                    onRemove={detach}
                 />
             )}
             <Row gap="xs" align="flex-end" style={styles.row}>
@@ -62,7 +63,7 @@ export function ChatComposer({ peerId }: { peerId: string }): ReactElement {
                     icon="image-outline"
                     label={t("composer.attach")}
                     isDisabled={!isOnline || progress !== null}
-                    onPress={composer.attach}
+                    onPress={attach}
                 />
                 <MessageField
                     value={composer.draft}
@@ -73,7 +74,7 @@ export function ChatComposer({ peerId }: { peerId: string }): ReactElement {
                     icon="send"
                     variant="filled"
                     label={t("composer.send")}
-                    isDisabled={!composer.canSend || (!!photo && !isOnline)}
+                    isDisabled={!composer.canSend || (!!file && !isOnline)}
                     onPress={send}
                     style={styles.send}
                 />

@@ -55,7 +55,7 @@ export function ConversationRow({
             onPress={() => goTo("ChatThread", { userId: peerId })}
             trailing={
                 <Stack gap="xs" align="flex-end">
-                    {!isCramped && renderWhen()}{" "}
+                    {!isCramped && renderWhen()}
                     {total > 0 && (
                         <View
                             role="img"

@@ -60,6 +60,7 @@ export function MessageImage({
                 >
                     <Image
                         {...picture}
+                        accessible
                         source={sourceOf(signedUrl)}
                         placeholder={sourceOf(thumbnailOf(signedUrl))}
                         placeholderContentFit="contain"

@@ -1,7 +1,7 @@
 import { runOutbox } from "@avalado/contract/chat/outbox"
 import { useEffect } from "react"
-import { useIsAppActive } from "../../../hooks/chat/useIsAppActive"
 import { usePush } from "../../../hooks/chat/usePush"
+import { useIsAppActive } from "../../../hooks/useIsAppActive"
 import { useIsOnline } from "../../../hooks/useIsOnline"
 import { useLanguage } from "../../../hooks/useLanguage"
 import { useUser } from "../../../hooks/useUser"

@@ -93,6 +93,7 @@ export function FileField({
                     ) : (
                         <Image
                             source={{ uri: file.uri }}
+                            accessible
                             accessibilityLabel={label}
                             contentFit="contain"
                             cachePolicy="none"

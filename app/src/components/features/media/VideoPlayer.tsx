@@ -2,7 +2,7 @@ import { useEventListener } from "expo"
 import { useVideoPlayer, VideoView } from "expo-video"
 import { type ReactElement, useEffect } from "react"
 import { StyleSheet } from "react-native"
-import { useIsAppActive } from "../../../hooks/chat/useIsAppActive"
+import { useIsAppActive } from "../../../hooks/useIsAppActive"
 import type { VideoPlayerProps } from "./VideoPlayerProps"
 
 /** Fills its parent. */

@@ -44,6 +44,7 @@ export function PostMedia({
                 <Image
                     // Offline, the list's thumbnail may still be in the cache.
                     source={{ uri: hasFailed ? thumbnailOf(uri) : uri }}
+                    accessible
                     accessibilityLabel={t("types.image")}
                     contentFit="contain"
                     onLoad={onImageLoad}
