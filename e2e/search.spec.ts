@@ -229,3 +229,32 @@ test("Enter in the city picker takes the first place, unless places share a name
     await place.press("Enter")
     await expectPeople(page, "Nora")
 })
+
+test("a link to a place that does not exist has a way out", async ({
+    server,
+    open,
+}) => {
+    const page = await open(
+        await createClient(server),
+        "search?q=nora zubizarreta&city=99999",
+    )
+    await button(page, "Search all of Mexico").click()
+    await expectPeople(page, "Nora")
+})
+
+test("at a desk, Enter keeps the focus and the wheel works beside the list", async ({
+    server,
+    openAnother,
+}) => {
+    const page = await openAnother(
+        await createClient(server),
+        "search?q=olaguibel",
+        { viewport: { width: 1280, height: 800 } },
+    )
+    await box(page).press("Enter")
+    await expect(box(page)).toBeFocused()
+    await expect(page.getByRole("status")).toHaveText("72 professionals")
+    await page.mouse.move(40, 400)
+    await page.mouse.wheel(0, 600)
+    await expect(toggle(page)).not.toBeInViewport()
+})

@@ -22,6 +22,8 @@ interface PagedListProps<Item, Response> extends Pick<
     /** Scrolls with the rows. */
     header?: ReactElement
     empty: ReactElement
+    /** In place of the error and Retry, when trying again cannot help. */
+    refusal?: ReactElement | false
     /** Without side margins. */
     isFlush?: boolean
     listRef?: Ref<FlashListRef<Item>>
@@ -34,6 +36,7 @@ export function PagedList<Item, Response>({
     renderItem,
     header,
     empty,
+    refusal,
     isFlush,
     listRef,
     contentContainerStyle,
@@ -67,7 +70,11 @@ export function PagedList<Item, Response>({
 
     function renderEmpty(): ReactElement {
         if (query.error)
-            return <ErrorState error={query.error} onRetry={query.refetch} />
+            return (
+                refusal || (
+                    <ErrorState error={query.error} onRetry={query.refetch} />
+                )
+            )
         return query.isPending ? <Spinner /> : empty
     }
 

@@ -3,7 +3,7 @@ import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { RADIUS, SPACE } from "../../config/theme/tokens"
 import { createStyles } from "../../hooks/useTheme"
-import { AppText } from "./AppText"
+import { AppText, MOST_TITLE_SCALE } from "./AppText"
 import { Avatar } from "./Avatar"
 import { BackButton } from "./BackButton"
 import { Row } from "./Row"
@@ -50,7 +50,11 @@ export function ProfileHead({
                     {name}
                 </AppText>
                 {!!subtitle && (
-                    <AppText color="muted" align="center">
+                    <AppText
+                        color="muted"
+                        align="center"
+                        maxFontSizeMultiplier={MOST_TITLE_SCALE}
+                    >
                         {subtitle}
                     </AppText>
                 )}

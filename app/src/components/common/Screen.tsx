@@ -64,7 +64,6 @@ export function Screen({
                 {!isHeaderless && (
                     <View style={column}>
                         <ScreenHeader {...header} />
-                        {banner}
                     </View>
                 )}
                 {!!toolbar && (
@@ -72,6 +71,7 @@ export function Screen({
                         {toolbar}
                     </Stack>
                 )}
+                {!isHeaderless && banner}
                 {isFixed ? (
                     <View
                         style={[

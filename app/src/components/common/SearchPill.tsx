@@ -2,6 +2,7 @@ import { type ReactElement, type Ref, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { Keyboard, TextInput, type TextInputProps, View } from "react-native"
 import { RADIUS, SIZE, SPACE } from "../../config/theme/tokens"
+import { useIsWide } from "../../hooks/useIsWide"
 import { createStyles, useTheme } from "../../hooks/useTheme"
 import { useFieldStyles } from "./fieldStyles"
 import { Icon } from "./Icon"
@@ -31,10 +32,12 @@ export function SearchPill({
     const { colors, isDark } = useTheme()
     const field = useFieldStyles()
     const styles = useStyles()
+    const isWide = useIsWide()
     const [isFocused, setIsFocused] = useState(false)
 
     function submit(): void {
-        Keyboard.dismiss()
+        // At a desk no keyboard covers the results, and the focus stays in the box.
+        if (!isWide) Keyboard.dismiss()
         onSubmit?.()
     }
 
@@ -50,6 +53,7 @@ export function SearchPill({
                 value={value}
                 onChangeText={onChange}
                 onSubmitEditing={submit}
+                blurOnSubmit={false}
                 enterKeyHint="search"
                 autoCapitalize="none"
                 autoCorrect={false}

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from "react"
 import { View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
-import { RADIUS, SPACE } from "../../config/theme/tokens"
+import { RADIUS, SHADOW, SPACE } from "../../config/theme/tokens"
 import { createStyles } from "../../hooks/useTheme"
 import { type ToastMessage, useOverlayStore } from "../../store/overlayStore"
 import { AppText } from "./AppText"
@@ -61,7 +61,7 @@ const useStyles = createStyles(({ colors }) => ({
         paddingVertical: SPACE.ms,
         borderRadius: RADIUS.sheet,
         backgroundColor: colors.fill,
-        boxShadow: "0 4px 12px rgba(0, 0, 0, 0.25)",
+        boxShadow: SHADOW,
     },
     error: { backgroundColor: colors.dangerFill },
 }))

@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useState } from "react"
 import { StyleSheet, View } from "react-native"
+import { RADIUS, SHADOW, SIZE, SPACE } from "../../config/theme/tokens"
 import { createStyles } from "../../hooks/useTheme"
 import { Spinner } from "./Spinner"
 
@@ -18,11 +19,25 @@ export function WaitingVeil(): ReactElement | null {
     if (!isSlow) return null
     return (
         <View style={[StyleSheet.absoluteFill, styles.veil]}>
-            <Spinner />
+            <View style={styles.disc}>
+                <Spinner isInline />
+            </View>
         </View>
     )
 }
 
 const useStyles = createStyles(({ colors }) => ({
-    veil: { backgroundColor: colors.veil, pointerEvents: "none" },
+    veil: {
+        alignItems: "center",
+        backgroundColor: colors.veil,
+        pointerEvents: "none",
+    },
+    // Near the top, which the keyboard leaves in view.
+    disc: {
+        marginTop: SIZE.row,
+        padding: SPACE.ms,
+        borderRadius: RADIUS.pill,
+        backgroundColor: colors.page,
+        boxShadow: SHADOW,
+    },
 }))

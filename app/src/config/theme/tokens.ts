@@ -14,6 +14,8 @@ export type SpaceName = keyof typeof SPACE
 
 export const RADIUS = { sm: 8, md: 12, sheet: 20, pill: 999 } as const
 
+export const SHADOW = "0 4px 12px rgba(0, 0, 0, 0.25)"
+
 export const SIZE = {
     touch: 44,
     field: 48,

@@ -1,6 +1,7 @@
 import { searchProfessionals } from "@avalado/contract/search/endpoints"
 import type { Card, SearchResults } from "@avalado/contract/search/schemas"
 import { useMemo } from "react"
+import { ApiError } from "../../services/api/ApiError"
 import { useSearchStore } from "../../store/searchStore"
 import { usePlaceLabel, usePlaceLabeler } from "../places/usePlace"
 import { type PagedQuery, usePagedQuery } from "../usePagedQuery"
@@ -12,6 +13,8 @@ export interface Search extends SearchLink {
     cityLabel: string | undefined
     /** The text without a city that it names. */
     words: string
+    /** A link named a place that does not exist. */
+    isCityUnknown: boolean
     results: PagedQuery<Card, SearchResults>
     /** Also takes a city out of the text, which would otherwise win. */
     changeCity: (city: string | undefined, more?: Partial<Criteria>) => void
@@ -54,6 +57,8 @@ export function useSearch(): Search {
         criteria: { ...criteria, city: typedCity?.id ?? criteria.city },
         cityLabel: typedCity ? labelOf(typedCity) : chosenLabel,
         words,
+        isCityUnknown:
+            query.error instanceof ApiError && "city" in query.error.fields,
         results: { ...query, items },
         type,
         change,

@@ -3,6 +3,7 @@ import { type Card, SEARCH_ORDERS } from "@avalado/contract/search/schemas"
 import type { FlashListRef } from "@shopify/flash-list"
 import { type ReactElement, useCallback, useEffect, useRef } from "react"
 import { useTranslation } from "react-i18next"
+import { EmptyState } from "../../components/common/EmptyState"
 import { PagedList } from "../../components/common/PagedList"
 import { Screen } from "../../components/common/Screen"
 import { SearchPill } from "../../components/common/SearchPill"
@@ -73,6 +74,18 @@ export function SearchScreen(): ReactElement {
                 renderItem={(card) => <ResultRow card={card} onOpen={open} />}
                 header={<ResultsHeader search={search} />}
                 empty={<NoResults search={search} />}
+                refusal={
+                    search.isCityUnknown && (
+                        <EmptyState
+                            icon="map-marker-outline"
+                            message={t("places.none")}
+                            action={{
+                                label: t("places.searchAnywhere"),
+                                onPress: () => search.changeCity(undefined),
+                            }}
+                        />
+                    )
+                }
             />
         </Screen>
     )

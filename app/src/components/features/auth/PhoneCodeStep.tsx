@@ -13,6 +13,8 @@ import { CodeField } from "../../common/CodeField"
 import { InlineAlert } from "../../common/InlineAlert"
 import { Stack } from "../../common/Stack"
 
+const UNBREAKING_SPACE = "\u00a0"
+
 export function PhoneCodeStep({
     phone,
     onChangePhone,
@@ -41,7 +43,9 @@ export function PhoneCodeStep({
                 {...form.field("code")}
                 onComplete={form.submit}
                 autoFocus
-                label={t("codeSent", { phone })}
+                label={t("codeSent", {
+                    phone: phone.replaceAll(" ", UNBREAKING_SPACE),
+                })}
                 hint={isDemo ? t("demo.code", { code: DEMO_CODE }) : undefined}
             />
             <InlineAlert tone="danger" message={form.error} />

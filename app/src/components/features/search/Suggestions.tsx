@@ -12,7 +12,7 @@ import { ChipStrip } from "../../common/ChipStrip"
 import { OptionSheet } from "../../common/OptionSheet"
 import { Stack } from "../../common/Stack"
 
-const SHOWN_PROFESSIONS = 8
+const SHOWN_PROFESSIONS = 5
 
 /** What the empty box offers: this person's recent searches, then the professions. */
 export function Suggestions({
