@@ -83,6 +83,8 @@ export async function sweepLapsedRequests(context: Context): Promise<void> {
                 .select({ id: appointments.id })
                 .from(appointments)
                 .where(isLapsed(now))
+                // Unordered, the planner expects many and reads the whole table for none.
+                .orderBy(appointments.startAt)
                 .limit(SWEEP_BATCH)
                 .for("no key update", { skipLocked: true })
             const scope = inArray(appointments.id, batch)
