@@ -1,6 +1,8 @@
 import { publicPagePath } from "@avalado/contract/profiles/links"
 import { html } from "hono/html"
+import { MINUTE_MS } from "../platform/clock"
 import type { Context } from "../platform/context"
+import { keepWhenLarge } from "../platform/keepWhenLarge"
 import { INFO_PATHS, type Markup } from "./layout"
 import { listPublicSlugs, listSitemapStarts } from "./queries"
 
@@ -22,13 +24,20 @@ function sitemapIndex(publicUrl: string, starts: string[]): Markup {
     return html`<?xml version="1.0" encoding="UTF-8"?>\n<sitemapindex xmlns="${SCHEMA}">\n${maps}</sitemapindex>`
 }
 
+// A crawler reads the sitemaps later than their index anyway.
+const sitemapStarts = keepWhenLarge(({ db }) => listSitemapStarts(db), {
+    isLarge: (starts) => starts.length > 1,
+    lifeMs: 10 * MINUTE_MS,
+})
+
 /** One sitemap while the profiles fit in it, and then an index of sitemaps. */
 export async function sitemap(
-    { db, publicUrl }: Context,
+    context: Context,
     from: string | undefined,
 ): Promise<Markup> {
+    const { db, publicUrl } = context
     if (from === undefined) {
-        const [, ...later] = await listSitemapStarts(db)
+        const [, ...later] = await sitemapStarts(context)
         if (later.length > 0) return sitemapIndex(publicUrl, ["", ...later])
     }
     const pages = from ? [] : ["/", ...Object.values(INFO_PATHS)]

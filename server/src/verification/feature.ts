@@ -9,6 +9,7 @@ import type { Context } from "../platform/context"
 import type { Db } from "../platform/database/types"
 import type { Feature } from "../platform/feature"
 import type { Api } from "../platform/http/api"
+import { keepWhenLarge } from "../platform/keepWhenLarge"
 import type { Caller } from "../platform/http/caller"
 import { previewHints, readCase, readCaseHistory } from "./cases"
 import {
@@ -64,11 +65,16 @@ function addApplicantRoutes({ route }: Api, context: Context): void {
     )
 }
 
+const queueFigures = keepWhenLarge(readQueueFigures, {
+    isLarge: ({ waiting }) => waiting >= 1000,
+    lifeMs: 10_000,
+})
+
 function addCaseRoutes({ route }: Api, context: Context): void {
     route(caseApi.queue, ({ caller, query }) =>
         listCases(context, caller.id, query),
     )
-    route(caseApi.figures, () => readQueueFigures(context))
+    route(caseApi.figures, () => queueFigures(context))
     route(caseApi.next, async ({ caller, body }) => ({
         professionalId: await claimNextCase(context, caller.id, body),
     }))
