@@ -6,31 +6,38 @@ import {
     type ServiceInput,
 } from "@avalado/contract/booking/services"
 import { and, eq } from "drizzle-orm"
-import { users } from "../accounts/tables"
-import { isVisibleTo } from "../accounts/visibility"
 import type { Context } from "../platform/context"
 import { newId } from "../platform/database/columns"
+import { given, preparedOnce } from "../platform/database/prepared"
 import { lockName, only } from "../platform/database/queries"
 import type { Db } from "../platform/database/types"
 import { ApiError, found } from "../platform/errors"
 import { createOnce } from "../platform/idempotency"
-import { profiles } from "../profiles/tables"
+import { readVisibleProfile } from "../profiles/profiles"
 import { services } from "./tables"
 
 export const isActiveService = eq(services.active, true)
+
+const activeServices = preparedOnce((db) =>
+    db
+        .select()
+        .from(services)
+        .where(
+            and(
+                eq(services.professionalId, given("professionalId")),
+                isActiveService,
+            ),
+        )
+        .orderBy(services.id)
+        .prepare("active_services"),
+)
 
 /** In the order they were added. The caller decides who may see them. */
 export async function listServices(
     db: Db,
     professionalId: string,
 ): Promise<Service[]> {
-    return db
-        .select()
-        .from(services)
-        .where(
-            and(eq(services.professionalId, professionalId), isActiveService),
-        )
-        .orderBy(services.id)
+    return activeServices(db).execute({ professionalId })
 }
 
 export async function readCatalog(
@@ -38,20 +45,8 @@ export async function readCatalog(
     viewerId: string,
     professionalId: string,
 ): Promise<Catalog> {
-    const { userId, profession, photoUrl, verifiedState } = profiles
-    const [row] = await db
-        .select({
-            name: users.displayName,
-            profession,
-            photoUrl,
-            verifiedState,
-        })
-        .from(profiles)
-        .innerJoin(users, eq(users.id, userId))
-        .where(and(eq(userId, professionalId), isVisibleTo(viewerId, userId)))
-    const { name, ...profile } = found(row)
     return {
-        professional: { ...profile, displayName: found(name) },
+        professional: await readVisibleProfile(db, viewerId, professionalId),
         items: await listServices(db, professionalId),
         nextCursor: null,
     }

@@ -9,6 +9,7 @@ import { and, eq, lt } from "drizzle-orm"
 import { isVisibleTo } from "../accounts/visibility"
 import { localDateOf } from "../platform/clock"
 import type { Context } from "../platform/context"
+import { given, preparedOnce } from "../platform/database/prepared"
 import type { Db } from "../platform/database/types"
 import { found, invalidField } from "../platform/errors"
 import { profiles } from "../profiles/tables"
@@ -25,23 +26,28 @@ export interface Offer {
     schedule: Schedule
 }
 
-export async function readOffer(
-    db: Db,
-    viewerId: string,
-    serviceId: string,
-): Promise<Offer> {
-    const [row] = await db
+const visibleOffer = preparedOnce((db) =>
+    db
         .select({ service: services, ...scheduleColumns })
         .from(services)
         .innerJoin(profiles, eq(profiles.userId, services.professionalId))
         .leftJoin(schedules, eq(schedules.professionalId, profiles.userId))
         .where(
             and(
-                eq(services.id, serviceId),
+                eq(services.id, given("serviceId")),
                 isActiveService,
-                isVisibleTo(viewerId, services.professionalId),
+                isVisibleTo(given("viewerId"), services.professionalId),
             ),
         )
+        .prepare("visible_offer"),
+)
+
+export async function readOffer(
+    db: Db,
+    viewerId: string,
+    serviceId: string,
+): Promise<Offer> {
+    const [row] = await visibleOffer(db).execute({ viewerId, serviceId })
     const { service, ...hours } = found(row)
     return { service, schedule: toSchedule(hours) }
 }

@@ -8,6 +8,7 @@ import {
     inArray,
     isNotNull,
     ne,
+    type Placeholder,
     type SQL,
     sql,
 } from "drizzle-orm"
@@ -15,12 +16,24 @@ import { users } from "../accounts/tables"
 import { isVisibleTo } from "../accounts/visibility"
 import { releaseUploads } from "../media/attachments"
 import type { Context } from "../platform/context"
+import { given, preparedOnce } from "../platform/database/prepared"
 import type { Db } from "../platform/database/types"
 import { found } from "../platform/errors"
-import { pastCursor, toPage } from "../platform/paging"
+import { toPage } from "../platform/paging"
+import {
+    isOlderThanCursor,
+    type Preparable,
+    preparedPage,
+} from "../platform/preparedPage"
 import { profiles } from "../profiles/tables"
 import { toMessage } from "./messages"
-import { conversations, members, messages } from "./tables"
+import {
+    conversations,
+    type MemberRow,
+    members,
+    type MessageRow,
+    messages,
+} from "./tables"
 
 const URLS_PER_STATEMENT = 1000
 
@@ -31,9 +44,11 @@ const peerColumns = {
     isProfessional: users.isProfessional,
 } satisfies Record<keyof Peer, unknown>
 
-function isListedFor(userId: string): SQL | undefined {
-    return and(eq(members.userId, userId), isVisibleTo(userId, members.peerId))
-}
+const USER = given("userId")
+const IS_LISTED = and(
+    eq(members.userId, USER),
+    isVisibleTo(USER, members.peerId),
+)
 
 /** A conversation's key: its members' ids, sorted. */
 export function pairOf(
@@ -43,23 +58,23 @@ export function pairOf(
     return a < b ? { lowId: a, highId: b } : { lowId: b, highId: a }
 }
 
-function isBetween(a: string, b: string): SQL | undefined {
-    const { lowId, highId } = pairOf(a, b)
-    return and(eq(conversations.lowId, lowId), eq(conversations.highId, highId))
+interface ConversationRow {
+    member: MemberRow
+    peer: Peer
+    peerReadSeq: number
+    last: MessageRow
 }
 
-async function readConversations(
-    context: Context,
-    userId: string,
-    condition: SQL | undefined,
-    limit: number,
-): Promise<Conversation[]> {
-    const { db } = context
+function selectConversations(
+    db: Db,
+    condition: SQL,
+    limit: number | Placeholder,
+): Preparable<ConversationRow> {
     // The page is cut first and the rest looked up by key: one flat join plans slowly and badly.
     const page = db
         .select()
         .from(members)
-        .where(and(isListedFor(userId), condition))
+        .where(and(IS_LISTED, condition))
         .orderBy(desc(members.lastMessageAt), desc(members.conversationId))
         .limit(limit)
         .as("page")
@@ -79,7 +94,7 @@ async function readConversations(
                 eq(members.userId, page.peerId),
             ),
         )
-    const rows = await db
+    return db
         .select({
             member: page._.selectedFields,
             peer: peerColumns,
@@ -91,33 +106,52 @@ async function readConversations(
         .innerJoin(users, eq(users.id, page.peerId))
         .leftJoin(profiles, eq(profiles.userId, page.peerId))
         .orderBy(desc(page.lastMessageAt), desc(page.conversationId))
-    return rows.map(({ member, peer, peerReadSeq, last }) => ({
+}
+
+function toConversation(
+    context: Context,
+    { member, peer, peerReadSeq, last }: ConversationRow,
+): Conversation {
+    return {
         id: member.conversationId,
-        memberIds: [userId, peer.userId].sort(),
+        memberIds: [member.userId, peer.userId].sort(),
         peer,
         lastMessageAt: member.lastMessageAt.toISOString(),
         lastMessage: toMessage(context, last),
         unreadCount: member.unreadCount,
         peerReadSeq,
-    }))
+    }
 }
+
+const latestConversations = preparedPage("conversations", (db, count) =>
+    selectConversations(
+        db,
+        isOlderThanCursor(members.lastMessageAt, members.conversationId),
+        count,
+    ),
+)
+
+const conversationOfPair = preparedOnce((db) => {
+    const { id, lowId, highId } = conversations
+    const ours = db
+        .select({ id })
+        .from(conversations)
+        .where(and(eq(lowId, given("lowId")), eq(highId, given("highId"))))
+    return selectConversations(db, eq(members.conversationId, ours), 1).prepare(
+        "conversation_of_pair",
+    )
+})
 
 export async function listConversations(
     context: Context,
     userId: string,
-    { cursor, limit }: PageQuery,
+    page: PageQuery,
 ): Promise<Page<Conversation>> {
-    const { lastMessageAt, conversationId } = members
-    const isPast = pastCursor(
-        cursor,
-        [lastMessageAt, conversationId],
-        "newest_first",
-    )
     return toPage(
-        await readConversations(context, userId, isPast, limit + 1),
-        limit,
-        (item) => [new Date(item.lastMessageAt), item.id],
-        (item) => item,
+        await latestConversations(context.db, { userId }, page),
+        page.limit,
+        ({ member }) => [member.lastMessageAt, member.conversationId],
+        (row) => toConversation(context, row),
     )
 }
 
@@ -126,13 +160,12 @@ export async function readThread(
     userId: string,
     peerId: string,
 ): Promise<Thread> {
-    const ours = context.db
-        .select({ id: conversations.id })
-        .from(conversations)
-        .where(isBetween(userId, peerId))
-    const isOurs = eq(members.conversationId, ours)
-    const [conversation] = await readConversations(context, userId, isOurs, 1)
-    if (conversation) return { peer: conversation.peer, conversation }
+    const [row] = await conversationOfPair(context.db).execute({
+        userId,
+        ...pairOf(userId, peerId),
+    })
+    if (row)
+        return { peer: row.peer, conversation: toConversation(context, row) }
     const [peer] = await context.db
         .select(peerColumns)
         .from(users)
@@ -147,16 +180,20 @@ export async function readThread(
     return { peer: found(peer), conversation: null }
 }
 
+const unreadConversations = preparedOnce((db) =>
+    db
+        .select({ id: members.conversationId })
+        .from(members)
+        .where(and(IS_LISTED, sql`${members.unreadCount} > 0`))
+        .limit(MOST_UNREAD)
+        .prepare("unread_conversations"),
+)
+
 export async function countUnreadConversations(
     db: Db,
     userId: string,
 ): Promise<number> {
-    const unread = await db
-        .select({ id: members.conversationId })
-        .from(members)
-        .where(and(isListedFor(userId), sql`${members.unreadCount} > 0`))
-        .limit(MOST_UNREAD)
-    return unread.length
+    return (await unreadConversations(db).execute({ userId })).length
 }
 
 /** Both sides of each conversation go, with the images that either member sent. */

@@ -5,6 +5,7 @@ import * as z from "zod"
 import { isVisibleTo } from "../accounts/visibility"
 import { signMediaUrl } from "../media/signedUrls"
 import type { Context } from "../platform/context"
+import { given, preparedOnce } from "../platform/database/prepared"
 import type { Db } from "../platform/database/types"
 import { found } from "../platform/errors"
 import { decodeCursor, encodeCursor } from "../platform/paging"
@@ -24,22 +25,27 @@ export function toMessage(context: Context, row: MessageRow): Message {
     }
 }
 
+const membership = preparedOnce((db) =>
+    db
+        .select()
+        .from(members)
+        .where(
+            and(
+                eq(members.conversationId, given("conversationId")),
+                eq(members.userId, given("userId")),
+                isVisibleTo(given("userId"), members.peerId),
+            ),
+        )
+        .prepare("chat_member"),
+)
+
 /** To outsiders, staff included, and across a block, the conversation does not exist. */
 export async function requireMember(
     db: Db,
     userId: string,
     conversationId: string,
 ): Promise<MemberRow> {
-    const [member] = await db
-        .select()
-        .from(members)
-        .where(
-            and(
-                eq(members.conversationId, conversationId),
-                eq(members.userId, userId),
-                isVisibleTo(userId, members.peerId),
-            ),
-        )
+    const [member] = await membership(db).execute({ userId, conversationId })
     return found(member)
 }
 

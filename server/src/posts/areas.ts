@@ -1,6 +1,7 @@
 import type { PlaceSummary } from "@avalado/contract/places/schemas"
 import { and, eq, ne } from "drizzle-orm"
 import { findMunicipality, findPlace, type Place } from "../places/places"
+import { given, preparedOnce } from "../platform/database/prepared"
 import type { Db } from "../platform/database/types"
 import { found, invalidField } from "../platform/errors"
 import { profiles } from "../profiles/tables"
@@ -41,14 +42,19 @@ export async function movePostsWithAuthor(
         .where(and(eq(posts.authorId, authorId), ne(posts.area, area)))
 }
 
+const chosenCity = preparedOnce((db) =>
+    db
+        .select()
+        .from(chosenCities)
+        .where(eq(chosenCities.userId, given("userId")))
+        .prepare("chosen_city"),
+)
+
 export async function readChosenCity(
     db: Db,
     userId: string,
 ): Promise<Place | null> {
-    const [row] = await db
-        .select()
-        .from(chosenCities)
-        .where(eq(chosenCities.userId, userId))
+    const [row] = await chosenCity(db).execute({ userId })
     return (row && findPlace(row.placeId)) ?? null
 }
 

@@ -1,53 +1,47 @@
 import type { Page, PageQuery } from "@avalado/contract/core/paging"
 import { storyCutoff } from "@avalado/contract/posts/rules"
 import type { Post, Story } from "@avalado/contract/posts/schemas"
-import { and, eq, gt, type SQL, sql } from "drizzle-orm"
+import { type Placeholder, type SQL, sql } from "drizzle-orm"
 import { isVisibleTo } from "../accounts/visibility"
 import type { Context } from "../platform/context"
+import { given } from "../platform/database/prepared"
 import { areaOfPlace, readChosenCity } from "./areas"
 import { findSeen } from "./impressions"
-import { isPastCursor, readPage } from "./reading"
+import { IS_PAST_CURSOR, postList } from "./reading"
 import { posts } from "./tables"
 
 const NEWEST_FIRST = sql`order by created_at desc, id desc`
+const VIEWER = given("viewerId")
 
 /**
  * The ids of the newest posts by the viewer and whomever they follow. Only the
  * authors with the `count` newest posts can fill a page, so each of the others
  * costs one index probe.
  */
-function newestFollowed(
-    viewerId: string,
-    condition: SQL | undefined,
-    count: number,
-): SQL {
-    const postsOf = (author: SQL, most: number): SQL =>
+function newestFollowed(condition: SQL, count: Placeholder): SQL {
+    const postsOf = (author: SQL, most: SQL | Placeholder): SQL =>
         sql`select id, created_at from posts
             where author_id = ${author} and not removed and ${condition}
             ${NEWEST_FIRST} limit ${most}`
     return sql`(select id, created_at from (
             select author from (
                 select author, id, created_at from (
-                    select professional_id as author from follows where follower_id = ${viewerId}
-                    union all select ${viewerId}::uuid
-                ) followed, lateral (${postsOf(sql`author`, 1)}) latest
+                    select professional_id as author from follows where follower_id = ${VIEWER}
+                    union all select ${VIEWER}
+                ) followed, lateral (${postsOf(sql`author`, sql`1`)}) latest
                 ${NEWEST_FIRST} offset 0
             ) ranked
-            where ${isVisibleTo(viewerId, sql`author`)}
+            where ${isVisibleTo(VIEWER, sql`author`)}
             ${NEWEST_FIRST} limit ${count}
         ) leading_authors, lateral (${postsOf(sql`author`, count)}) theirs
         ${NEWEST_FIRST} limit ${count})`
 }
 
-function newestNearby(
-    viewerId: string,
-    area: string,
-    condition: SQL | undefined,
-    count: number,
-): SQL {
+/** Without an area it finds none. */
+function newestNearby(condition: SQL, count: Placeholder): SQL {
     return sql`(select id, created_at from posts
-        where area = ${area} and not removed and ${condition}
-            and ${isVisibleTo(viewerId, posts.authorId)}
+        where area = ${given("area", "text")} and not removed and ${condition}
+            and ${isVisibleTo(VIEWER, posts.authorId)}
         ${NEWEST_FIRST} limit ${count})`
 }
 
@@ -56,31 +50,36 @@ function isAmong(sources: SQL[]): SQL {
     return sql`${posts.id} = any(array(select id from (${candidates}) candidates))`
 }
 
+const feed = postList("feed", (count) => {
+    const condition = sql`surface = 'feed' and ${IS_PAST_CURSOR}`
+    return isAmong([
+        newestFollowed(condition, count),
+        newestNearby(condition, count),
+    ])
+})
+
+const stories = postList("stories", (count) => {
+    const condition = sql`surface = 'story' and created_at > ${given("cutoff", "timestamptz")} and ${IS_PAST_CURSOR}`
+    return isAmong([newestFollowed(condition, count)])
+})
+
 export async function readFeed(
     { db }: Context,
     viewerId: string,
-    { cursor, limit }: PageQuery,
+    page: PageQuery,
 ): Promise<Page<Post>> {
-    const condition = and(sql`surface = 'feed'`, isPastCursor(cursor))
-    const sources = [newestFollowed(viewerId, condition, limit + 1)]
     const city = await readChosenCity(db, viewerId)
-    const area = city && areaOfPlace(city)
-    if (area) sources.push(newestNearby(viewerId, area, condition, limit + 1))
-    return readPage(db, isAmong(sources), limit)
+    const area = (city && areaOfPlace(city)) ?? null
+    return feed(db, { viewerId, area }, page)
 }
 
 export async function readStories(
     { db, clock }: Context,
     viewerId: string,
-    { cursor, limit }: PageQuery,
+    page: PageQuery,
 ): Promise<Page<Story>> {
-    const condition = and(
-        eq(posts.surface, "story"),
-        gt(posts.createdAt, storyCutoff(clock.now())),
-        isPastCursor(cursor),
-    )
-    const followed = newestFollowed(viewerId, condition, limit + 1)
-    const { items, nextCursor } = await readPage(db, isAmong([followed]), limit)
+    const cutoff = storyCutoff(clock.now()).toISOString()
+    const { items, nextCursor } = await stories(db, { viewerId, cutoff }, page)
     const seen = await findSeen(db, viewerId, items)
     return {
         items: items.map((story) => ({ ...story, isSeen: seen.has(story.id) })),

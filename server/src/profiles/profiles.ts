@@ -8,8 +8,10 @@ import { users } from "../accounts/tables"
 import { isVisibleTo } from "../accounts/visibility"
 import { findMunicipality } from "../places/places"
 import type { Context } from "../platform/context"
+import { given, preparedOnce } from "../platform/database/prepared"
 import type { Db } from "../platform/database/types"
 import { found } from "../platform/errors"
+import type { Preparable } from "../platform/preparedPage"
 import { personColumns } from "./people"
 import { type ProfileRow, profiles } from "./tables"
 
@@ -20,16 +22,15 @@ export const profileColumns = {
     displayName: personColumns.displayName,
 }
 
-export async function findProfile(
+export function selectProfiles(
     db: Db,
     condition: SQL | undefined,
-): Promise<NamedProfile | undefined> {
-    const [row] = await db
+): Preparable<NamedProfile> {
+    return db
         .select(profileColumns)
         .from(profiles)
         .innerJoin(users, eq(users.id, profiles.userId))
         .where(condition)
-    return row
 }
 
 /** Holds the profile, and its name, as they are until the transaction ends. */
@@ -44,18 +45,23 @@ export async function lockProfile(
         .where(isTheirs)
         .for("no key update")
     // A second statement, to see the name that the lock's last holder wrote.
-    return found(await findProfile(tx, isTheirs))
+    return found((await selectProfiles(tx, isTheirs))[0])
 }
+
+const visibleProfile = preparedOnce((db) => {
+    const isVisible = isVisibleTo(given("viewerId"), profiles.userId)
+    return selectProfiles(
+        db,
+        and(eq(profiles.userId, given("userId")), isVisible),
+    ).prepare("visible_profile")
+})
 
 export async function readVisibleProfile(
     db: Db,
     viewerId: string,
     userId: string,
 ): Promise<NamedProfile> {
-    const isVisible = isVisibleTo(viewerId, profiles.userId)
-    return found(
-        await findProfile(db, and(eq(profiles.userId, userId), isVisible)),
-    )
+    return found((await visibleProfile(db).execute({ viewerId, userId }))[0])
 }
 
 export function toProfile({ publicUrl }: Context, row: NamedProfile): Profile {

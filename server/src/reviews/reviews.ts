@@ -5,31 +5,40 @@ import type {
     ReviewInput,
     ReviewPage,
 } from "@avalado/contract/reviews/schemas"
-import { and, desc, eq, type SQL } from "drizzle-orm"
+import { and, desc, eq, not, type Placeholder, type SQL } from "drizzle-orm"
 import { shownName } from "../accounts/shownName"
 import { users } from "../accounts/tables"
-import { isVisibleTo } from "../accounts/visibility"
-import type { Reader } from "../booking/views"
+import type { NamedAccount, Reader } from "../booking/views"
 import { appointments } from "../booking/tables"
 import { lockAppointment } from "../booking/transitions"
 import type { Context } from "../platform/context"
 import { newId } from "../platform/database/columns"
+import { given } from "../platform/database/prepared"
 import { only } from "../platform/database/queries"
 import type { Db } from "../platform/database/types"
-import { ApiError, found } from "../platform/errors"
+import { ApiError } from "../platform/errors"
 import { createOnce } from "../platform/idempotency"
-import { pastCursor, toPage } from "../platform/paging"
-import { profiles } from "../profiles/tables"
+import { toPage } from "../platform/paging"
+import {
+    isOlderThanCursor,
+    type Preparable,
+    preparedPage,
+} from "../platform/preparedPage"
+import { readVisibleProfile } from "../profiles/profiles"
 import { recomputeRatings } from "./ratings"
 import { reviews } from "./tables"
 
-async function selectReviews(
+interface AuthoredReview {
+    row: typeof reviews.$inferSelect
+    author: NamedAccount
+}
+
+function selectReviews(
     db: Db,
-    { language }: Reader,
     where: SQL | undefined,
-    limit: number,
-): Promise<Review[]> {
-    const rows = await db
+    limit: number | Placeholder,
+): Preparable<AuthoredReview> {
+    return db
         .select({
             row: reviews,
             author: { displayName: users.displayName, status: users.status },
@@ -39,12 +48,18 @@ async function selectReviews(
         .where(where)
         .orderBy(desc(reviews.createdAt), desc(reviews.id))
         .limit(limit)
-    return rows.map(({ row, author }) => ({
+}
+
+function toReview(
+    { row, author }: AuthoredReview,
+    { language }: Reader,
+): Review {
+    return {
         ...row,
         clientId: author.status === "deleted" ? null : row.clientId,
         authorName: shownName(author, language),
         createdAt: row.createdAt.toISOString(),
-    }))
+    }
 }
 
 export function writeReview(
@@ -79,32 +94,38 @@ export function writeReview(
     return db.transaction(async (tx) => {
         const once = { userId: author.id, key, now }
         const id = await createOnce(tx, once, () => insertReview(tx))
-        return only(await selectReviews(tx, author, eq(reviews.id, id), 1))
+        return toReview(
+            only(await selectReviews(tx, eq(reviews.id, id), 1)),
+            author,
+        )
     })
 }
+
+const shownReviews = preparedPage("reviews", (db, count) => {
+    const isListed = and(
+        eq(reviews.professionalId, given("professionalId")),
+        not(reviews.hidden),
+        isOlderThanCursor(reviews.createdAt, reviews.id),
+    )
+    return selectReviews(db, isListed, count)
+})
 
 export async function listReviews(
     { db }: Context,
     reader: Reader,
     professionalId: string,
-    { cursor, limit }: PageQuery,
+    query: PageQuery,
 ): Promise<ReviewPage> {
-    const { userId, ratingAvg, ratingCount } = profiles
-    const [rating] = await db
-        .select({ ratingAvg, ratingCount })
-        .from(profiles)
-        .where(and(eq(userId, professionalId), isVisibleTo(reader.id, userId)))
-    const summary = found(rating)
-    const isListed = and(
-        eq(reviews.professionalId, professionalId),
-        eq(reviews.hidden, false),
-        pastCursor(cursor, [reviews.createdAt, reviews.id], "newest_first"),
+    const { ratingAvg, ratingCount } = await readVisibleProfile(
+        db,
+        reader.id,
+        professionalId,
     )
     const page = toPage(
-        await selectReviews(db, reader, isListed, limit + 1),
-        limit,
-        (review) => [new Date(review.createdAt), review.id],
-        (review) => review,
+        await shownReviews(db, { professionalId }, query),
+        query.limit,
+        ({ row }) => [row.createdAt, row.id],
+        (review) => toReview(review, reader),
     )
-    return { ...page, ...summary }
+    return { ...page, ratingAvg, ratingCount }
 }

@@ -6,11 +6,12 @@ import { users } from "../accounts/tables"
 import { isVisibleTo } from "../accounts/visibility"
 import type { Place } from "../places/places"
 import { rowsOf } from "../platform/database/queries"
+import { given, preparedOnce } from "../platform/database/prepared"
 import type { Db } from "../platform/database/types"
 import { found } from "../platform/errors"
 import { decodeCursor, encodeCursor } from "../platform/paging"
 import {
-    findProfile,
+    selectProfiles,
     type NamedProfile,
     profileColumns,
 } from "../profiles/profiles"
@@ -25,11 +26,18 @@ export interface DirectoryFilter {
     cursor?: string
 }
 
+const publicProfile = preparedOnce((db) =>
+    selectProfiles(
+        db,
+        and(eq(profiles.slug, given("slug", "text")), IS_PUBLIC),
+    ).prepare("public_profile"),
+)
+
 export async function readPublicProfile(
     db: Db,
     slug: string,
 ): Promise<NamedProfile> {
-    return found(await findProfile(db, and(eq(profiles.slug, slug), IS_PUBLIC)))
+    return found((await publicProfile(db).execute({ slug }))[0])
 }
 
 /** The most reviewed first. */

@@ -4,7 +4,7 @@ import { DAY_MS, localDateOf } from "../platform/clock"
 import type { Context } from "../platform/context"
 import { only, rowsOf } from "../platform/database/queries"
 import type { Db } from "../platform/database/types"
-import { isUnexpired, readPage } from "../posts/reading"
+import { findPost, isUnexpired } from "../posts/reading"
 import { posts } from "../posts/tables"
 import { profileViews } from "./tables"
 
@@ -72,7 +72,7 @@ async function findMostViewed(
             order by impressions desc, created_at desc, id desc limit 1`,
     )
     if (!best) return null
-    const [post] = (await readPage(db, eq(posts.id, best.id), 1)).items
+    const post = await findPost(db, eq(posts.id, best.id))
     return post ? { post, impressions: best.impressions } : null
 }
 
