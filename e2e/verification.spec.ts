@@ -113,6 +113,10 @@ for (const width of [390, 1280]) {
         await desk.mouse.move(whole.x + 150, whole.y + 100, { steps: 5 })
         await desk.mouse.up()
         expect((await photo.boundingBox())!.x).toBeGreaterThan(zoomed.x + 30)
+        await desk.keyboard.press("f")
+        expect(
+            await desk.getByRole("img", { name: "Back" }).boundingBox(),
+        ).toEqual(whole)
         await fillIdentity(desk)
         await button(desk, "Approve identity").click()
         await desk
@@ -178,8 +182,8 @@ test("ID photos outlast a failed upload and a restart, and leave the device once
     await choosePhoto(page, "Front", 400)
     await expect(page.getByRole("alert")).toContainText("300")
     await choosePhoto(page, "Front")
-    await button(page, "Send for review").click()
-    await expect(page.getByText("Add this photo.")).toHaveCount(1)
+    await expect(page.getByText("Photo needed: back")).toBeVisible()
+    await expect(button(page, "Send for review")).toBeDisabled()
     await choosePhoto(page, "Back")
     await expect(button(page, "Retake: Back")).toBeVisible()
 

@@ -29,7 +29,12 @@ const ofDemoProfessional =
         `${start}/${(await account("professional")).id}`
 
 export const stops: Stop[] = [
-    { name: "nothing sent", as: newcomer, path: "verification" },
+    {
+        name: "nothing sent",
+        as: newcomer,
+        path: "verification",
+        isInDocs: true,
+    },
     {
         name: "status",
         isInDocs: true,
@@ -64,9 +69,10 @@ export const stops: Stop[] = [
     { name: "privacy notice", as: newcomer, path: "verification/identity" },
     {
         name: "capture",
+        isInDocs: true,
         as: newcomer,
         path: "verification/identity",
-        act: (page) => press(page, /Acepto|Agree/),
+        act: (page) => press(page, /Aceptar|Agree/),
     },
     {
         name: "license form",

@@ -22,7 +22,7 @@ body {
 }
 a { color: var(--accent); }
 :focus-visible { outline: 3px solid var(--accent); outline-offset: 2px; }
-h1 { font-size: 1.75rem; line-height: 1.2; }
+h1 { font-size: min(1.75rem, 12vw); line-height: 1.2; }
 h2 { font-size: 1.125rem; margin-top: 8px; }
 ul { padding: 0; list-style: none; }
 svg { width: 1.15em; height: 1.15em; fill: currentColor; flex: none; }

@@ -13,7 +13,11 @@ export function useStaffQuestion(): Ask {
     return (action, target) =>
         askToConfirm({
             title: t(`questions.${action}`),
-            message: t(`warnings.${action === "remove" ? target : action}`),
+            message:
+                t(`warnings.${action === "remove" ? target : action}`) +
+                (action === "suspend" && target === "review"
+                    ? ` ${t("warnings.review")}`
+                    : ""),
             confirmLabel: t(`confirm.${action}`),
             isDestructive: action !== "dismiss",
         })

@@ -19,6 +19,7 @@ interface Pose {
 }
 
 interface Zoom extends Pose {
+    /** By 0 it shows the whole photo again. */
     zoomBy: (factor: number) => void
     handlers: GestureResponderHandlers
 }

@@ -6,12 +6,10 @@ import {
     pagesOf,
 } from "@avalado/contract/verification/rules"
 import { useRef, useState } from "react"
-import { useTranslation } from "react-i18next"
 import { hasCode } from "../../services/api/ApiError"
 import type { PickedFile } from "../../services/media/PickedFile"
 import { uploadFile } from "../../services/media/uploadFile"
 import { useIdentityDraftStore } from "../../store/identityDraftStore"
-import { showToast } from "../../store/overlayStore"
 import { type KeptFile, useKeptFile } from "../media/useKeptFile"
 import { useApiQuery } from "../useApiQuery"
 import { useCredentialSubmission } from "./useCredentialSubmission"
@@ -26,16 +24,12 @@ export interface IdentityCapture {
     pages: PageDraft[]
     /** The ID that this one corrects. */
     rejected: Credential | undefined
-    /** After a try to send, missing photos are pointed out. */
-    wasTried: boolean
     progress: { current: number; total: number; share: number } | null
     failure: unknown
     submit: () => Promise<void>
 }
 
 export function useIdentityCapture(): IdentityCapture {
-    const { t } = useTranslation("verification")
-
     const rejected = useApiQuery(
         credentialApi.mine,
         {},
@@ -60,7 +54,6 @@ export function useIdentityCapture(): IdentityCapture {
     const send = useCredentialSubmission()
     // Retry sends only the photos that did not arrive.
     const uploaded = useRef(new Map<string, string>())
-    const [wasTried, setWasTried] = useState(false)
     const [progress, setProgress] = useState<IdentityCapture["progress"]>(null)
     const [failure, setFailure] = useState<unknown>()
 
@@ -83,24 +76,14 @@ export function useIdentityCapture(): IdentityCapture {
         return files.map(({ uri }) => uploaded.current.get(uri)!)
     }
 
-    async function discard(): Promise<void> {
-        setWasTried(false)
-        setFailure(undefined)
-        await Promise.all(Object.values(kept).map((each) => each.forget()))
-    }
-
     async function submit(): Promise<void> {
-        setWasTried(true)
         setFailure(undefined)
-        if (pages.some(({ file, isOptional }) => !file && !isOptional)) {
-            return showToast(t("capture.incomplete"), { isError: true })
-        }
         try {
             const docUrls = await uploadAll(
                 pages.flatMap(({ file }) => file ?? []),
             )
             await send({ kind: "identity", idType, docUrls })
-            await discard()
+            await Promise.all(Object.values(kept).map((each) => each.forget()))
             useIdentityDraftStore.setState(
                 useIdentityDraftStore.getInitialState(),
             )
@@ -113,5 +96,5 @@ export function useIdentityCapture(): IdentityCapture {
         }
     }
 
-    return { idType, pages, rejected, wasTried, progress, failure, submit }
+    return { idType, pages, rejected, progress, failure, submit }
 }

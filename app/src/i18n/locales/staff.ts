@@ -60,8 +60,10 @@ export const staff = defineTexts({
         },
         keys: {
             approve: "aprobar",
-            reject: "rechazar o revocar",
+            reject: "rechazar",
+            revoke: "revocar",
             next: "siguiente",
+            flip: "otra foto",
             checks: "marcar puntos",
             copy: "copiar",
             open: "abrir registro",
@@ -126,8 +128,10 @@ export const staff = defineTexts({
         },
         keys: {
             approve: "approve",
-            reject: "reject or revoke",
+            reject: "reject",
+            revoke: "revoke",
             next: "next",
+            flip: "next photo",
             checks: "tick the points",
             copy: "copy",
             open: "open registry",

@@ -48,6 +48,9 @@ test("an identity is approved only unexpired and with its checklist, and screens
     const year = screen.getByLabelText("Valid through (year)")
     fireEvent.changeText(year, "2026")
     expect(button()).toBeDisabled()
+    fireEvent.changeText(year, "3")
+    fireEvent.press(button())
+    expect(await screen.findByText(/such as 2031/)).toBeTruthy()
     fireEvent.changeText(year, "2023 - 2033")
     fireEvent.press(button())
     expect(

@@ -1,5 +1,5 @@
 import { caseApi } from "@avalado/contract/verification/staffEndpoints"
-import type { ReactElement } from "react"
+import { type ReactElement, useId } from "react"
 import { useTranslation } from "react-i18next"
 import { QueryState } from "../../components/common/QueryState"
 import { Screen } from "../../components/common/Screen"
@@ -16,8 +16,8 @@ export function StaffCaseScreen(): ReactElement {
         { params: { professionalId } },
         { gcTime: 0 },
     )
-    // Each case has its own key, so that leaving one does not unblock the next.
-    useScreenshotBlock(professionalId)
+    // Each screen has its own key, so that leaving one does not unblock another.
+    useScreenshotBlock(useId())
     if (query.data)
         return <CaseDesk key={professionalId} staffCase={query.data} />
     return (

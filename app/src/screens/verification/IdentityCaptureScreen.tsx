@@ -1,6 +1,7 @@
 import { ID_TYPES, type IdType } from "@avalado/contract/verification/rules"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
+import { AppText } from "../../components/common/AppText"
 import { Button } from "../../components/common/Button"
 import { ChoiceTiles } from "../../components/common/ChoiceTiles"
 import type { IconName } from "../../components/common/Icon"
@@ -10,7 +11,10 @@ import { Screen } from "../../components/common/Screen"
 import { PhotoSlot } from "../../components/features/verification/PhotoSlot"
 import { PrivacyNotice } from "../../components/features/verification/PrivacyNotice"
 import { RejectionAlert } from "../../components/features/verification/RejectionAlert"
-import { useIdentityCapture } from "../../hooks/verification/useIdentityCapture"
+import {
+    type PageDraft,
+    useIdentityCapture,
+} from "../../hooks/verification/useIdentityCapture"
 import { describeError } from "../../services/api/ApiError"
 import { useIdentityDraftStore } from "../../store/identityDraftStore"
 
@@ -24,7 +28,7 @@ const TYPE_ICONS: Record<IdType, IconName> = {
 export function IdentityCaptureScreen(): ReactElement {
     const { t } = useTranslation(["verification", "common"])
     const hasReadNotice = useIdentityDraftStore((draft) => draft.hasReadNotice)
-    const { idType, pages, rejected, wasTried, progress, failure, submit } =
+    const { idType, pages, rejected, progress, failure, submit } =
         useIdentityCapture()
 
     if (!hasReadNotice) {
@@ -47,6 +51,13 @@ export function IdentityCaptureScreen(): ReactElement {
         )
     }
 
+    const labelOf = ({ page }: PageDraft): string =>
+        t(
+            idType === "passport" && page === "front"
+                ? "capture.passportPage"
+                : `page.${page}`,
+        )
+    const missing = pages.filter(({ file, isOptional }) => !file && !isOptional)
     const progressText = progress && t("capture.uploading", progress)
     return (
         <Screen
@@ -59,6 +70,22 @@ export function IdentityCaptureScreen(): ReactElement {
                             message={`${describeError(failure)} ${t("capture.kept")}`}
                         />
                     )}
+                    {missing.length > 0 && (
+                        <AppText
+                            variant="small"
+                            color="muted"
+                            align="center"
+                            aria-live="polite"
+                        >
+                            {t("capture.missing", {
+                                count: missing.length,
+                                pages: missing
+                                    .map(labelOf)
+                                    .join(", ")
+                                    .toLowerCase(),
+                            })}
+                        </AppText>
+                    )}
                     {progress && (
                         <ProgressBar
                             value={progress.share}
@@ -70,6 +97,7 @@ export function IdentityCaptureScreen(): ReactElement {
                             progressText ??
                             t(failure ? "common:retry" : "submit")
                         }
+                        isDisabled={missing.length > 0}
                         onPress={submit}
                     />
                 </>
@@ -94,12 +122,7 @@ export function IdentityCaptureScreen(): ReactElement {
                 <PhotoSlot
                     key={draft.page}
                     draft={draft}
-                    label={t(
-                        idType === "passport" && draft.page === "front"
-                            ? "capture.passportPage"
-                            : `page.${draft.page}`,
-                    )}
-                    wasTried={wasTried}
+                    label={labelOf(draft)}
                     isDisabled={!!progress}
                 />
             ))}

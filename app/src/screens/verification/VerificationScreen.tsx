@@ -22,9 +22,7 @@ export function VerificationScreen(): ReactElement {
                 {(verification) => (
                     <>
                         <StandingAlert verification={verification} />
-                        <CredentialList
-                            credentials={verification.credentials}
-                        />
+                        <CredentialList verification={verification} />
                     </>
                 )}
             </QueryState>

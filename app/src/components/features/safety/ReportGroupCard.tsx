@@ -25,6 +25,19 @@ const ICONS = {
     review: "star-outline",
 } as const
 
+/** Opens the reported thing where it has a screen of its own. */
+function openerOf({
+    targetType,
+    targetId,
+    author,
+    content,
+}: ReportGroup): (() => void) | undefined {
+    if (targetType === "post" && content)
+        return () => goTo("Post", { postId: targetId })
+    if (targetType === "profile" && author.isProfessional)
+        return () => goTo("Profile", { userId: targetId })
+}
+
 export function ReportGroupCard({
     group,
 }: {
@@ -58,11 +71,7 @@ export function ReportGroupCard({
                 title={t(`targets.${targetType}`, { name: author.displayName })}
                 subtitle={t("since", { date: format.date(group.createdAt) })}
                 status={t("reportCount", { count })}
-                onPress={
-                    author.isProfessional
-                        ? () => goTo("Profile", { userId: author.userId })
-                        : undefined
-                }
+                onPress={openerOf(group)}
             >
                 <Row wrap>
                     {reasons.map(({ reason, count: times }) => (

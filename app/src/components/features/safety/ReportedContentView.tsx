@@ -29,6 +29,7 @@ export function ReportedContentView({
             {media?.type === "image" && (
                 <Image
                     source={serverUrl(media.url)}
+                    accessible
                     accessibilityLabel={t("reportedImage")}
                     contentFit="contain"
                     cachePolicy="memory"

@@ -1,9 +1,11 @@
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { useFormat } from "../../../hooks/useFormat"
+import { useIsCramped } from "../../../hooks/useTextRoom"
 import { Avatar } from "../../common/Avatar"
 import { Button } from "../../common/Button"
 import { ListRow } from "../../common/ListRow"
+import { Row } from "../../common/Row"
 
 interface RestrictedRowProps {
     name: string
@@ -21,19 +23,23 @@ export function RestrictedRow({
 }: RestrictedRowProps): ReactElement {
     const { t } = useTranslation("safety")
     const format = useFormat()
+    const isCramped = useIsCramped()
+    const lift = (
+        <Button
+            variant="link"
+            label={liftLabel}
+            aria-label={`${liftLabel}: ${name}`}
+            onPress={onLift}
+        />
+    )
     return (
         <ListRow
             title={name}
             subtitle={t("since", { date: format.date(since) })}
-            leading={<Avatar name={name} />}
-            action={
-                <Button
-                    variant="link"
-                    label={liftLabel}
-                    aria-label={`${liftLabel}: ${name}`}
-                    onPress={onLift}
-                />
-            }
-        />
+            leading={!isCramped && <Avatar name={name} />}
+            action={!isCramped && lift}
+        >
+            {isCramped && <Row>{lift}</Row>}
+        </ListRow>
     )
 }

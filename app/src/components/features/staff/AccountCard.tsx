@@ -2,6 +2,7 @@ import type { Case } from "@avalado/contract/verification/cases"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { useFormat } from "../../../hooks/useFormat"
+import { useIsCramped } from "../../../hooks/useTextRoom"
 import { AppText } from "../../common/AppText"
 import { Avatar } from "../../common/Avatar"
 import { Row } from "../../common/Row"
@@ -11,15 +12,16 @@ import { Stack } from "../../common/Stack"
 export function AccountCard({ staffCase }: { staffCase: Case }): ReactElement {
     const { t } = useTranslation("staff")
     const format = useFormat()
+    const Frame = useIsCramped() ? Stack : Row
     const { displayName, photoUrl, birthDate } = staffCase
     return (
-        <Row gap="ms">
+        <Frame gap="ms">
             <Avatar
                 name={displayName}
                 path={photoUrl}
                 size={photoUrl ? 88 : 48}
             />
-            <Stack grow gap="none">
+            <Stack grow={Frame === Row} gap="none">
                 <AppText variant="caption" color="muted">
                     {t("identity.account")}
                 </AppText>
@@ -34,6 +36,6 @@ export function AccountCard({ staffCase }: { staffCase: Case }): ReactElement {
                     </AppText>
                 )}
             </Stack>
-        </Row>
+        </Frame>
     )
 }

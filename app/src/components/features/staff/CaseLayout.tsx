@@ -8,6 +8,7 @@ import { useShortcuts } from "../../../hooks/staff/useShortcuts"
 import { useIsWide } from "../../../hooks/useIsWide"
 import { useLanguage } from "../../../hooks/useLanguage"
 import { usePress } from "../../../hooks/usePress"
+import { useIsCramped } from "../../../hooks/useTextRoom"
 import { goTo } from "../../../navigation/navigate"
 import { Button } from "../../common/Button"
 import { IconButton } from "../../common/IconButton"
@@ -39,6 +40,8 @@ export function CaseLayout({
     const { t } = useTranslation("staff")
     const language = useLanguage()
     const isWide = useIsWide()
+    // With large text on a phone, pinned tabs and buttons would leave no room for the evidence.
+    const isPinned = !useIsCramped()
     const { staffCase } = desk
     const { professionalId: userId, waitingSince, verifiedState } = staffCase
     const next = usePress(desk.moveOn)
@@ -47,13 +50,32 @@ export function CaseLayout({
     const standing = waitingSince
         ? t("case.waited", { time: formatWaitSince(waitingSince) })
         : t(`state.${verifiedState}`)
+    const tabs = desk.selected && <CredentialTabs desk={desk} />
+    const decision =
+        desk.lock === "changed" ? (
+            <InlineAlert
+                tone="warning"
+                message={t("case.changed")}
+                action={
+                    <Button
+                        variant="link"
+                        label={t("case.acknowledge")}
+                        onPress={desk.acceptChange}
+                    />
+                }
+            />
+        ) : (
+            footer
+        )
     const panes = [
         <>
+            {!isPinned && tabs}
             <CaseNotices desk={desk} />
             {evidence}
         </>,
         <>
             {children}
+            {!isPinned && decision}
             <CasePast staffCase={staffCase} />
         </>,
     ]
@@ -79,24 +101,8 @@ export function CaseLayout({
                     />
                 </>
             }
-            toolbar={desk.selected && <CredentialTabs desk={desk} />}
-            footer={
-                desk.lock === "changed" ? (
-                    <InlineAlert
-                        tone="warning"
-                        message={t("case.changed")}
-                        action={
-                            <Button
-                                variant="link"
-                                label={t("case.acknowledge")}
-                                onPress={desk.acceptChange}
-                            />
-                        }
-                    />
-                ) : (
-                    footer
-                )
-            }
+            toolbar={isPinned && tabs}
+            footer={isPinned && decision}
         >
             {isWide ? (
                 <Row grow gap="xl" align="stretch">

@@ -5,6 +5,7 @@ import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
 import { useFormat } from "../../../hooks/useFormat"
 import { useLanguage } from "../../../hooks/useLanguage"
+import { useIsCramped } from "../../../hooks/useTextRoom"
 import { useUser } from "../../../hooks/useUser"
 import { goTo } from "../../../navigation/navigate"
 import { AppText } from "../../common/AppText"
@@ -20,6 +21,7 @@ export function CaseRow({ summary }: { summary: CaseSummary }): ReactElement {
     const language = useLanguage()
     const format = useFormat()
     const me = useUser()
+    const isCramped = useIsCramped()
     const {
         professionalId,
         displayName,
@@ -34,10 +36,12 @@ export function CaseRow({ summary }: { summary: CaseSummary }): ReactElement {
             title={displayName}
             subtitle={professionLabel(summary.profession, language)}
             leading={
-                <Avatar
-                    name={displayName}
-                    path={summary.photoUrl && thumbnailOf(summary.photoUrl)}
-                />
+                !isCramped && (
+                    <Avatar
+                        name={displayName}
+                        path={summary.photoUrl && thumbnailOf(summary.photoUrl)}
+                    />
+                )
             }
             trailing={
                 waitingSince && (

@@ -43,6 +43,7 @@ export function DecisionBar({
     const approve = usePress(approval?.onPress)
     // Revoke takes Approve's place while the next case loads, under the same finger.
     const mayReject = !desk.lock && !desk.isDeciding
+    const verb = approval ? "reject" : "revoke"
     const mayApprove =
         mayReject &&
         !!approval &&
@@ -56,9 +57,7 @@ export function DecisionBar({
 
     return (
         <Row gap="xl">
-            {isWide && (
-                <ShortcutLegend names={[...shortcuts, "reject", "next"]} />
-            )}
+            {isWide && <ShortcutLegend names={[...shortcuts, verb, "next"]} />}
             <Stack grow gap="sm">
                 <InlineAlert tone="danger" message={approval?.error} />
                 {mayReject && approval?.obstacle && (
@@ -74,11 +73,7 @@ export function DecisionBar({
                 <Row wrap>
                     <Button
                         variant="dangerOutlined"
-                        label={t(
-                            approval
-                                ? "decision.reject.label"
-                                : "decision.revoke.label",
-                        )}
+                        label={t(`decision.${verb}.label`)}
                         isDisabled={!mayReject}
                         onPress={reject}
                         style={styles.button}

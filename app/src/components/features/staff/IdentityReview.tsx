@@ -48,6 +48,10 @@ export function IdentityReview({
         ...form.field("expiresOn"),
         isDisabled,
         ...(isExpired && { error: expired }),
+        ...(idType === "ine" &&
+            form.errorOf("expiresOn") && {
+                error: t("identity.expiryYearError"),
+            }),
     }
     const isIncomplete = (
         ["legalName", "expiresOn", "curp", ...CHECKS] as const
@@ -77,7 +81,7 @@ export function IdentityReview({
                                 : undefined),
                     }}
                     likelyReason={isExpired ? "expired" : undefined}
-                    shortcuts={["checks", "approve"]}
+                    shortcuts={["flip", "checks", "approve"]}
                 />
             }
         >

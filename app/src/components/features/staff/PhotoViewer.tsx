@@ -1,9 +1,10 @@
 import { Image } from "expo-image"
-import { type ReactElement, type ReactNode, useState } from "react"
+import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { type ImageStyle, View, type ViewStyle } from "react-native"
 import { RADIUS } from "../../../config/theme/tokens"
-import { useIdPhoto } from "../../../hooks/staff/useIdPhoto"
+import { useIdPhotos } from "../../../hooks/staff/useIdPhotos"
+import { useShortcuts } from "../../../hooks/staff/useShortcuts"
 import { useZoom } from "../../../hooks/staff/useZoom"
 import { createStyles } from "../../../hooks/useTheme"
 import { AppText } from "../../common/AppText"
@@ -11,28 +12,27 @@ import type { IconName } from "../../common/Icon"
 import { IconButton } from "../../common/IconButton"
 import { QueryState } from "../../common/QueryState"
 import { Row } from "../../common/Row"
+import { SegmentedControl } from "../../common/SegmentedControl"
 import { Stack } from "../../common/Stack"
 
 const CARD_RATIO = 1.58
 const ZOOM_STEP = 1.6
 
 interface PhotoViewerProps {
-    url: string
-    label: string
-    /** Beside the zoom buttons, in place of the label. */
-    switcher?: ReactNode
+    urls: string[]
+    /** One for each of `urls`, in order. */
+    labels: string[]
 }
 
-export function PhotoViewer({
-    url,
-    label,
-    switcher,
-}: PhotoViewerProps): ReactElement {
+export function PhotoViewer({ urls, labels }: PhotoViewerProps): ReactElement {
     const { t } = useTranslation("staff")
     const styles = useStyles()
-    const photo = useIdPhoto(url)
+    const [shown, setShown] = useState(0)
+    const photo = useIdPhotos(urls)[shown]!
+    const label = labels[shown]!
     const [frame, setFrame] = useState({ width: 0, height: 0 })
-    const [turns, setTurns] = useState(0)
+    const [turnsByPage, setTurnsByPage] = useState<Record<number, number>>({})
+    const turns = turnsByPage[shown] ?? 0
     const { scale, x, y, zoomBy, handlers } = useZoom(frame)
     const { width, height } = frame
     const pose: ImageStyle = {
@@ -44,6 +44,13 @@ export function PhotoViewer({
             { rotate: `${turns * 90}deg` },
         ],
     }
+
+    function show(page: number): void {
+        setShown(page)
+        zoomBy(0)
+    }
+    useShortcuts({ f: () => show((shown + 1) % urls.length) })
+
     const control = (
         icon: IconName,
         name: string,
@@ -58,28 +65,21 @@ export function PhotoViewer({
         />
     )
     return (
-        <Stack gap="xs">
-            <View
-                {...handlers}
-                onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
-                style={[styles.frame, scale > 1 && styles.zoomed]}
-            >
-                <QueryState query={photo} isInline>
-                    {(uri) => (
-                        <Image
-                            source={{ uri }}
-                            alt={label}
-                            accessibilityLabel={label}
-                            contentFit="contain"
-                            cachePolicy="none"
-                            allowDownscaling={false}
-                            style={[styles.photo, pose]}
-                        />
-                    )}
-                </QueryState>
-            </View>
+        <Stack gap="sm">
             <Row wrap gap="none" justify="space-between">
-                {switcher ?? <AppText variant="label">{label}</AppText>}
+                {urls.length > 1 ? (
+                    <SegmentedControl
+                        label={t("photo.pages")}
+                        options={urls.map((_, value) => ({
+                            value,
+                            label: labels[value]!,
+                        }))}
+                        value={shown}
+                        onChange={show}
+                    />
+                ) : (
+                    <AppText variant="label">{label}</AppText>
+                )}
                 <Row gap="none">
                     {control(
                         "magnify-minus-outline",
@@ -91,10 +91,30 @@ export function PhotoViewer({
                         zoomBy(ZOOM_STEP),
                     )}
                     {control("rotate-right", t("photo.rotate"), () =>
-                        setTurns(turns + 1),
+                        setTurnsByPage({ ...turnsByPage, [shown]: turns + 1 }),
                     )}
                 </Row>
             </Row>
+            <View
+                {...handlers}
+                onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
+                style={[styles.frame, scale > 1 && styles.zoomed]}
+            >
+                <QueryState query={photo} isInline>
+                    {(uri) => (
+                        <Image
+                            source={{ uri }}
+                            alt={label}
+                            accessible
+                            accessibilityLabel={label}
+                            contentFit="contain"
+                            cachePolicy="none"
+                            allowDownscaling={false}
+                            style={[styles.photo, pose]}
+                        />
+                    )}
+                </QueryState>
+            </View>
         </Stack>
     )
 }

@@ -3,25 +3,22 @@ import type { ReviewedCredential } from "@avalado/contract/verification/cases"
 import { rejectionInput } from "@avalado/contract/verification/decisions"
 import {
     MESSAGE_LENGTH,
-    REASONS_BY_KIND,
     type RejectReason,
 } from "@avalado/contract/verification/rules"
 import { reviewApi } from "@avalado/contract/verification/staffEndpoints"
 import { type ReactElement, useEffect } from "react"
 import { useTranslation } from "react-i18next"
-import { View } from "react-native"
 import type { Desk } from "../../../hooks/staff/useCaseDesk"
 import { useCheckedForm } from "../../../hooks/useCheckedForm"
 import { useCredentialLook } from "../../../hooks/verification/useCredentialLook"
 import { callApi } from "../../../services/api/client"
 import { confirmDiscard } from "../../../store/overlayStore"
 import { readReviewDraft, saveReviewDraft } from "../../../store/reviewStore"
-import { AppText } from "../../common/AppText"
 import { Button } from "../../common/Button"
 import { InlineAlert } from "../../common/InlineAlert"
-import { ListRow } from "../../common/ListRow"
 import { Sheet } from "../../common/Sheet"
 import { TextField } from "../../common/TextField"
+import { ReasonChoice } from "./ReasonChoice"
 
 interface RejectSheetProps {
     desk: Desk
@@ -42,7 +39,7 @@ export function RejectSheet({
     likelyReason,
     onClose,
 }: RejectSheetProps): ReactElement {
-    const { t } = useTranslation(["staff", "verification"])
+    const { t } = useTranslation("staff")
     const { id, kind, state } = credential
     const { title } = useCredentialLook()(credential)
     const verb = state === "approved" ? "revoke" : "reject"
@@ -91,13 +88,11 @@ export function RejectSheet({
             onClose={close}
             footer={
                 <>
-                    <InlineAlert
-                        tone="danger"
-                        message={form.error ?? reason.error}
-                    />
+                    <InlineAlert tone="danger" message={form.error} />
                     <Button
                         variant="danger"
                         label={t(`decision.${verb}.confirm`)}
+                        isDisabled={!reason.value}
                         onPress={form.submit}
                     />
                 </>
@@ -109,21 +104,13 @@ export function RejectSheet({
                     message={t(`decision.revoke.${kind}`)}
                 />
             )}
-            {reason.value ? (
+            <ReasonChoice
+                kind={kind}
+                value={reason.value}
+                onChange={reason.onChange}
+            />
+            {!!reason.value && (
                 <>
-                    <ListRow
-                        isSelected
-                        title={t(`verification:reason.${reason.value}`)}
-                        subtitle={t("decision.theyRead", {
-                            remedy: t(`verification:remedy.${reason.value}`),
-                        })}
-                        trailing={
-                            <AppText variant="label" color="accentText">
-                                {t("decision.changeReason")}
-                            </AppText>
-                        }
-                        onPress={() => reason.onChange("")}
-                    />
                     <TextField
                         {...form.field("message")}
                         label={t("decision.message")}
@@ -140,17 +127,6 @@ export function RejectSheet({
                         multiline
                     />
                 </>
-            ) : (
-                <View role="radiogroup" aria-label={t("decision.reason")}>
-                    {REASONS_BY_KIND[kind].map((code) => (
-                        <ListRow
-                            key={code}
-                            role="radio"
-                            title={t(`verification:reason.${code}`)}
-                            onPress={() => reason.onChange(code)}
-                        />
-                    ))}
-                </View>
             )}
         </Sheet>
     )

@@ -7,12 +7,14 @@ import { Row } from "../../common/Row"
 import { Tag } from "../../common/Tag"
 
 const KEYS = {
+    flip: "F",
     checks: "1 2 3",
     copy: "C",
     open: "O",
     match: "M",
     mismatch: "X",
     reject: "R",
+    revoke: "R",
     approve: "Ctrl+Enter",
     next: "N",
 }

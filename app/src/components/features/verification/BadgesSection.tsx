@@ -7,6 +7,7 @@ import { type ReactElement, useState } from "react"
 import { useTranslation } from "react-i18next"
 import { View } from "react-native"
 import { useLanguage } from "../../../hooks/useLanguage"
+import { useIsCramped } from "../../../hooks/useTextRoom"
 import { Icon } from "../../common/Icon"
 import { ListRow } from "../../common/ListRow"
 import { Section } from "../../common/Section"
@@ -19,6 +20,7 @@ export function BadgesSection({
 }: ProfileSlotProps): ReactElement | null {
     const { t } = useTranslation("verification")
     const language = useLanguage()
+    const isCramped = useIsCramped()
     const [opened, setOpened] = useState<Badge>()
     if (profile.badges.length === 0) return null
 
@@ -38,11 +40,13 @@ export function BadgesSection({
                         key={badge.licenseNumber ?? badge.kind}
                         testID="badge"
                         leading={
-                            <Icon
-                                name={KIND_ICONS[badge.kind]}
-                                size={32}
-                                color="success"
-                            />
+                            !isCramped && (
+                                <Icon
+                                    name={KIND_ICONS[badge.kind]}
+                                    size={32}
+                                    color="success"
+                                />
+                            )
                         }
                         title={titleOf(badge)}
                         subtitle={

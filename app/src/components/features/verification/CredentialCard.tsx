@@ -22,12 +22,15 @@ interface CredentialCardProps {
     isIdentityApproved: boolean
     /** Offered on an approved ID while no other waits. */
     isRenewable?: boolean
+    /** Correcting it is the screen's main action. */
+    isNext: boolean
 }
 
 export function CredentialCard({
     credential,
     isIdentityApproved,
     isRenewable,
+    isNext,
 }: CredentialCardProps): ReactElement {
     const { t } = useTranslation("verification")
     const format = useFormat()
@@ -86,7 +89,7 @@ export function CredentialCard({
             )}
             {state === "rejected" && (
                 <Button
-                    variant="outlined"
+                    variant={isNext ? "filled" : "outlined"}
                     isCompact
                     label={t("card.resubmit")}
                     onPress={() =>

@@ -1,5 +1,8 @@
 import type { CredentialKind } from "@avalado/contract/verification/badges"
-import type { Credential } from "@avalado/contract/verification/credentials"
+import type {
+    Credential,
+    Verification,
+} from "@avalado/contract/verification/credentials"
 import { MOST_LICENSES } from "@avalado/contract/verification/rules"
 import type { ReactElement } from "react"
 import { useTranslation } from "react-i18next"
@@ -9,13 +12,16 @@ import { Stack } from "../../common/Stack"
 import { StatusCard } from "../../common/StatusCard"
 import { CredentialCard } from "./CredentialCard"
 import { KIND_ICONS } from "./kindIcons"
+import { nextStepOf } from "./nextStep"
 
 export function CredentialList({
-    credentials,
+    verification,
 }: {
-    credentials: Credential[]
+    verification: Verification
 }): ReactElement {
     const { t } = useTranslation("verification")
+    const { credentials } = verification
+    const { step, refused } = nextStepOf(verification)
     const identities = credentials.filter(({ kind }) => kind === "identity")
     const licenses = credentials.filter(({ kind }) => kind === "license")
     const isIdentityApproved = identities.some(
@@ -30,6 +36,7 @@ export function CredentialList({
             key={credential.id}
             credential={credential}
             isIdentityApproved={isIdentityApproved}
+            isNext={credential === refused}
             isRenewable={
                 credential.kind === "identity" &&
                 isIdentityApproved &&
@@ -53,11 +60,7 @@ export function CredentialList({
     )
     const addLicense = (
         <Button
-            variant={
-                licenses.length === 0 && identities.length > 0
-                    ? "filled"
-                    : "outlined"
-            }
+            variant={step === "license" ? "filled" : "outlined"}
             isCompact
             icon="plus"
             label={t(
@@ -74,6 +77,7 @@ export function CredentialList({
                 missing(
                     "identity",
                     <Button
+                        variant={refused ? "outlined" : "filled"}
                         isCompact
                         icon="camera-outline"
                         label={t("card.sendIdentity")}

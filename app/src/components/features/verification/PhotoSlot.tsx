@@ -19,7 +19,6 @@ import { PickerNotice } from "../media/PickerNotice"
 interface PhotoSlotProps {
     draft: PageDraft
     label: string
-    wasTried: boolean
     isDisabled: boolean
 }
 
@@ -32,7 +31,6 @@ const PAGE_ICONS = {
 export function PhotoSlot({
     draft,
     label,
-    wasTried,
     isDisabled,
 }: PhotoSlotProps): ReactElement {
     const { t } = useTranslation(["verification", "common"])
@@ -63,21 +61,14 @@ export function PhotoSlot({
     )
 
     return (
-        <FieldFrame
-            label={label}
-            isOptional={isOptional}
-            error={
-                wasTried && !file && !isOptional
-                    ? t("capture.missing")
-                    : undefined
-            }
-        >
+        <FieldFrame label={label} isOptional={isOptional}>
             <Stack gap="sm">
                 {file ? (
                     <View style={styles.preview}>
                         <Image
                             source={{ uri: file.uri }}
                             alt={label}
+                            accessible
                             accessibilityLabel={label}
                             contentFit="contain"
                             cachePolicy="none"

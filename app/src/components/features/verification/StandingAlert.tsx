@@ -7,6 +7,7 @@ import { useUser } from "../../../hooks/useUser"
 import { goTo } from "../../../navigation/navigate"
 import { Button } from "../../common/Button"
 import { InlineAlert } from "../../common/InlineAlert"
+import { nextStepOf } from "./nextStep"
 
 const STEPS = {
     done: { title: "verified", tone: "success", icon: "check-decagram" },
@@ -17,24 +18,6 @@ const STEPS = {
     license: { title: "unverified", tone: "accent", icon: undefined },
 } as const
 
-/** What stands between the profile and being verified. */
-function nextStepOf({
-    verifiedState,
-    credentials,
-    profession,
-}: Verification): keyof typeof STEPS {
-    if (verifiedState === "verified") return "done"
-    const identities = credentials.filter(({ kind }) => kind === "identity")
-    const licenses = credentials.filter(
-        (each) => each.profession === profession,
-    )
-    const isRefused = (sent: Verification["credentials"]): boolean =>
-        sent.length > 0 && sent.every(({ state }) => state === "rejected")
-    if (isRefused(identities) || isRefused(licenses)) return "correct"
-    if (identities.length > 0) return licenses.length > 0 ? "wait" : "license"
-    return licenses.length > 0 ? "identity" : "both"
-}
-
 export function StandingAlert({
     verification,
 }: {
@@ -43,8 +26,13 @@ export function StandingAlert({
     const { t } = useTranslation("verification")
     const { id: userId } = useUser()
     const profession = professionLabel(verification.profession, useLanguage())
-    const step = nextStepOf(verification)
-    const { title, tone, icon } = STEPS[step]
+    const { step } = nextStepOf(verification)
+    const { tone, icon } = STEPS[step]
+    // After a revocation, the lost standing is the news.
+    const title =
+        verification.verifiedState === "unverified"
+            ? "unverified"
+            : STEPS[step].title
     return (
         <InlineAlert
             tone={tone}
