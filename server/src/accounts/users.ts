@@ -1,5 +1,6 @@
 import type { User } from "@avalado/contract/accounts/schemas"
 import { eq } from "drizzle-orm"
+import { given, preparedOnce } from "../platform/database/prepared"
 import type { Db } from "../platform/database/types"
 import { found } from "../platform/errors"
 import { type UserRow, users } from "./tables"
@@ -22,8 +23,16 @@ export function toUser(row: UserRow): User {
     }
 }
 
+const userById = preparedOnce((db) =>
+    db
+        .select()
+        .from(users)
+        .where(eq(users.id, given("id")))
+        .prepare("user"),
+)
+
 export async function readUser(db: Db, id: string): Promise<UserRow> {
-    const [row] = await db.select().from(users).where(eq(users.id, id))
+    const [row] = await userById(db).execute({ id })
     return found(row)
 }
 

@@ -9,8 +9,17 @@ export interface Span {
     end: number
 }
 
+const MOST_OFFSETS = 20_000
+const offsets = new Map<string, number>()
+
+/** Clocks change only on the hour, and asking `Intl` is slow. */
 function offsetAt(instant: number, zone: string): number {
-    return tzOffset(zone, new Date(instant)) * MINUTE_MS
+    const key = `${zone} ${Math.floor(instant / HOUR_MS)}`
+    if (!offsets.has(key)) {
+        if (offsets.size >= MOST_OFFSETS) offsets.clear()
+        offsets.set(key, tzOffset(zone, new Date(instant)) * MINUTE_MS)
+    }
+    return offsets.get(key)!
 }
 
 /**

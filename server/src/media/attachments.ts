@@ -3,6 +3,7 @@ import type { MediaPurpose } from "@avalado/contract/media/rules"
 import type { Upload } from "@avalado/contract/media/schemas"
 import { and, eq, gt, inArray, isNull, ne, or, sql } from "drizzle-orm"
 import { isVisibleTo } from "../accounts/visibility"
+import { given, preparedOnce } from "../platform/database/prepared"
 import type { Db } from "../platform/database/types"
 import { invalidField } from "../platform/errors"
 import { idIn, toUpload, urlOf } from "./addresses"
@@ -62,6 +63,24 @@ export async function releaseUploads(
 const isEvidence = sql`(${media.purpose} = 'id_document' and exists (select 1 from users
     where users.id = ${media.ownerId} and users.status = 'suspended'))`
 
+const servable = preparedOnce((db) =>
+    db
+        .select()
+        .from(media)
+        .where(
+            and(
+                eq(media.id, given("id")),
+                ne(media.state, "released"),
+                or(
+                    isNull(media.expiresAt),
+                    gt(media.expiresAt, given("now", "timestamptz")),
+                ),
+                or(isVisibleTo(null, media.ownerId), isEvidence),
+            ),
+        )
+        .prepare("servable"),
+)
+
 /** The upload at a URL, unless it was released, expired or its owner's account is closed. */
 export async function findServable(
     db: Db,
@@ -70,16 +89,6 @@ export async function findServable(
 ): Promise<MediaRow | undefined> {
     const id = idIn(url)
     if (!id) return undefined
-    const [row] = await db
-        .select()
-        .from(media)
-        .where(
-            and(
-                eq(media.id, id),
-                ne(media.state, "released"),
-                or(isNull(media.expiresAt), gt(media.expiresAt, now)),
-                or(isVisibleTo(null, media.ownerId), isEvidence),
-            ),
-        )
+    const [row] = await servable(db).execute({ id, now: now.toISOString() })
     return row
 }

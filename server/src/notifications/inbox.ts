@@ -21,7 +21,7 @@ import { alias } from "drizzle-orm/pg-core"
 import { users } from "../accounts/tables"
 import { isVisibleTo } from "../accounts/visibility"
 import { localDateOf, localTimeOf } from "../platform/clock"
-import { preparedOnce } from "../platform/database/prepared"
+import { given, preparedOnce } from "../platform/database/prepared"
 import type { Db } from "../platform/database/types"
 import { found } from "../platform/errors"
 import { pastCursor, toPage } from "../platform/paging"
@@ -138,13 +138,17 @@ export async function listNotices(
     )
 }
 
-export async function countUnread(db: Db, userId: string): Promise<number> {
-    const unread = await db
+const unreadNotices = preparedOnce((db) =>
+    db
         .select({ id: notifications.id })
         .from(notifications)
-        .where(and(isShownTo(userId), not(notifications.isRead)))
+        .where(and(isShownTo(given("userId")), not(notifications.isRead)))
         .limit(MOST_UNREAD)
-    return unread.length
+        .prepare("unread_notices"),
+)
+
+export async function countUnread(db: Db, userId: string): Promise<number> {
+    return (await unreadNotices(db).execute({ userId })).length
 }
 
 export async function markRead(
