@@ -123,6 +123,12 @@ export const stops: Stop[] = [
         act: (page) => page.getByRole("radio", { name: /^4/ }).click(),
     },
     {
+        name: "review refused",
+        as: "client",
+        path: async (tools) =>
+            `appointments/${await newestOf(tools, "upcoming")}/review`,
+    },
+    {
         name: "reviews",
         as: "client",
         path: async (tools) => `${await profilePath(tools)}/reviews`,

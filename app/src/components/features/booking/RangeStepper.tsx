@@ -35,7 +35,12 @@ export function RangeStepper({
                 isDisabled={!back.onPress}
                 {...back}
             />
-            <AppText variant="strong" align="center" aria-live="polite">
+            <AppText
+                variant="strong"
+                align="center"
+                aria-live="polite"
+                maxFontSizeMultiplier={1.5}
+            >
                 {ends.join("\u00a0– ")}
             </AppText>
             <IconButton

@@ -4,6 +4,7 @@ import { View } from "react-native"
 import { RADIUS, SPACE } from "../../../config/theme/tokens"
 import type { Bubble, DeliveryState } from "../../../hooks/chat/useThread"
 import { useFormat } from "../../../hooks/useFormat"
+import { useIsCramped } from "../../../hooks/useTextRoom"
 import { createStyles } from "../../../hooks/useTheme"
 import { AppText } from "../../common/AppText"
 import { Icon, type IconName } from "../../common/Icon"
@@ -22,6 +23,7 @@ export function MessageBubble({ bubble }: { bubble: Bubble }): ReactElement {
     const { t } = useTranslation("chat")
     const styles = useStyles()
     const format = useFormat()
+    const isCramped = useIsCramped()
     const { stored, unsent, state } = bubble
     const { text, mediaUrl } = stored ?? unsent ?? {}
     const isDelivered = !!state && !!stored
@@ -34,6 +36,7 @@ export function MessageBubble({ bubble }: { bubble: Bubble }): ReactElement {
             testID="message"
             style={[
                 styles.bubble,
+                isCramped && styles.roomy,
                 state ? styles.mine : styles.theirs,
                 unsent && styles.waiting,
                 state === "refused" && styles.refused,
@@ -70,6 +73,7 @@ const useStyles = createStyles(({ colors, washes }) => ({
         paddingVertical: SPACE.sm,
         borderRadius: RADIUS.md + SPACE.xs,
     },
+    roomy: { maxWidth: "100%" },
     mine: { backgroundColor: colors.fill, borderBottomRightRadius: SPACE.xs },
     theirs: {
         backgroundColor: washes.neutral,
