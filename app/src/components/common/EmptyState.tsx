@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react"
 import { StyleSheet } from "react-native"
 import { SIZE, SPACE } from "../../config/theme/tokens"
 import type { PressHandler } from "../../hooks/usePress"
+import { useIsCramped } from "../../hooks/useTextRoom"
 import { AppText } from "./AppText"
 import { Button } from "./Button"
 import { Icon, type IconName } from "./Icon"
@@ -22,8 +23,13 @@ export function EmptyState({
     action,
     children,
 }: EmptyStateProps): ReactElement {
+    const isCramped = useIsCramped()
     return (
-        <Stack align="center" justify="center" style={styles.state}>
+        <Stack
+            align="center"
+            justify="center"
+            style={[styles.state, isCramped && styles.cramped]}
+        >
             <Icon name={icon} size={64} color="outline" />
             <Stack gap="xs">
                 <AppText weight="medium" align="center">
@@ -50,4 +56,5 @@ const styles = StyleSheet.create({
         paddingHorizontal: SPACE.side,
         paddingVertical: 48,
     },
+    cramped: { paddingHorizontal: SPACE.xs, paddingVertical: SPACE.md },
 })

@@ -36,7 +36,7 @@ export function ScreenHeader({
     const room = {
         minWidth: Math.min(
             longestWord * TYPE[variant].fontSize * scale * LETTER_WIDTH,
-            width / 2,
+            leading ? width / 2 : width - 2 * SPACE.side - SIZE.touch,
         ),
     }
     return (
