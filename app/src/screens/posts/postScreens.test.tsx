@@ -1,5 +1,5 @@
 import { postApi } from "@avalado/contract/posts/endpoints"
-import { fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
 import * as ImagePicker from "expo-image-picker"
 import { Linking } from "react-native"
 import { endSession } from "../../store/sessionStore"
@@ -29,8 +29,10 @@ const POST = {
     createdAt: "2027-02-01T12:00:00.000Z",
 }
 
-const press = async (name: string) =>
-    fireEvent.press(await screen.findByRole("button", { name }))
+async function press(name: string) {
+    const button = await screen.findByRole("button", { name })
+    await act(async () => fireEvent.press(button))
+}
 
 function openComposer(asset?: object, content = "") {
     jest.mocked(ImagePicker.launchImageLibraryAsync).mockImplementation(
