@@ -38,10 +38,12 @@ async function decide(
     decision: Decision,
 ): Promise<ReportRow[]> {
     const { action, staffId, authorId, targetType, targetId } = decision
-    if (authorId === staffId) throw new ApiError(moderationErrors.own_matter)
     const at = context.clock.now()
+    const facts = await findTarget(tx, decision, at)
+    if (authorId === staffId || facts?.aboutId === staffId) {
+        throw new ApiError(moderationErrors.own_matter)
+    }
     if (action === "remove") {
-        const facts = await findTarget(tx, decision, at)
         if (!facts?.content) {
             throw new ApiError(moderationErrors.nothing_to_remove)
         }

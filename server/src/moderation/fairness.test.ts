@@ -1,4 +1,5 @@
 import { expect, test } from "vitest"
+import { updateUser } from "../accounts/users"
 import { at, createPractice } from "../testing/booking"
 import { createClient, createStaff } from "../testing/people"
 import { ok } from "../testing/requests"
@@ -47,7 +48,7 @@ async function reportReview() {
     const staff = await createStaff(server)
     const settle = (action: string) =>
         staff.post(`/staff/reports/${report.id}/${action}`)
-    return { professional, client, settle }
+    return { professional, client, review, report, settle }
 }
 
 test("suspending the author of a reported review takes that review down", async () => {
@@ -64,3 +65,19 @@ test("suspending a deleted author is refused, so their review stays reported", a
     expect((await settle("suspend")).body.code).toBe("author_deleted")
     expect((await ok(settle("remove"))).state).toBe("actioned")
 })
+
+test.each(["remove", "suspend"])(
+    "a staff member cannot %s over a review of their own practice",
+    async (action) => {
+        const { professional, review, report, settle } = await reportReview()
+        await updateUser(server.db, professional.id, { role: "staff" })
+        const order = { targetType: "review", targetId: review.id, action }
+        for (const reply of [
+            await professional.post(`/staff/reports/${report.id}/${action}`),
+            await professional.post("/staff/actions", order),
+        ]) {
+            expect(reply.body?.code).toBe("own_matter")
+        }
+        await ok(settle(action))
+    },
+)

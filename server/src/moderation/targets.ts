@@ -15,6 +15,8 @@ import { reviews } from "../reviews/tables"
 
 export interface TargetFacts {
     authorId: string
+    /** The professional whom a review is about. */
+    aboutId?: string
     /** Null when nothing is left to remove. */
     content: ReportedContent | null
 }
@@ -60,10 +62,11 @@ async function clearProfile(tx: Db, userId: string): Promise<void> {
 async function readReviews(db: Db, ids: string[]): Promise<FactsById> {
     const rows = await db.select().from(reviews).where(inArray(reviews.id, ids))
     return new Map(
-        rows.map(({ id, clientId, hidden, text, stars }) => [
+        rows.map(({ id, clientId, professionalId, hidden, text, stars }) => [
             id,
             {
                 authorId: clientId,
+                aboutId: professionalId,
                 content: hidden ? null : { text, stars, media: null },
             },
         ]),
