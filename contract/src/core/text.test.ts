@@ -29,3 +29,7 @@ test("a blank text is asked for, whatever its least length", () => {
         fields: { body: REQUIRED },
     })
 })
+
+test("an invisible mark does not split a word", () => {
+    expect(foldText("Jo\u200bsé Mu\u00adñoz")).toBe("jose munoz")
+})

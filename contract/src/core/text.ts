@@ -23,9 +23,14 @@ export function tidyLine(text: string): string {
     return tidyParagraph(text).replace(/\s+/g, " ")
 }
 
+/** Pasted text can hide soft hyphens and zero-width marks inside a word. */
+export function withoutInvisibles(text: string): string {
+    return text.replace(/\p{Cf}/gu, "")
+}
+
 /** Lower-case unaccented words, separated by single spaces, for comparing. */
 export function foldText(text: string): string {
-    return normalizeText(text, "NFKD")
+    return normalizeText(withoutInvisibles(text), "NFKD")
         .replace(/\p{M}/gu, "")
         .toLowerCase()
         .replace(/[^\p{L}\p{N}]+/gu, " ")
