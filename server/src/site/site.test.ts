@@ -2,7 +2,8 @@ import { eq, sql } from "drizzle-orm"
 import { describe, expect, test } from "vitest"
 import { updateUser } from "../accounts/users"
 import { profiles } from "../profiles/tables"
-import { createProfessional } from "../testing/people"
+import { deskOf } from "../testing/credentials"
+import { createProfessional, createStaff } from "../testing/people"
 import { ok } from "../testing/requests"
 import { useServer } from "../testing/useServer"
 
@@ -236,4 +237,13 @@ test.each([
     const response = await get(path, { accept: "text/html" })
     expect(response.status).toBe(status)
     expect(response.body).toContain("Ir al directorio")
+})
+
+test("a license, and not an identity, links to the registry", async () => {
+    const person = await createListed({ slug: "con-cedula" })
+    await deskOf(await createStaff(server)).verify(person)
+    const page = await ok(get("/p/con-cedula"))
+    expect(matches(page, /class="lookup" href="(.*?)"/g)).toEqual([
+        server.context.settings.REGISTRY_URL,
+    ])
 })
