@@ -2,6 +2,7 @@ import { commonErrors } from "@avalado/contract/core/errors"
 import { createSigner, createVerifier } from "fast-jwt"
 import type { Context } from "../platform/context"
 import { ApiError } from "../platform/errors"
+import { memoize } from "../platform/memoize"
 
 export interface TokenClaims {
     /** The session's id. */
@@ -17,17 +18,24 @@ interface TokenKind {
     read(context: Context, token: string): TokenClaims
 }
 
+type Verifier = (token: string) => TokenClaims
+
+const REMEMBERED_TOKENS = 10_000
+const LONGEST_TOKEN = 400
+
 function tokenKind(purpose: string): TokenKind {
-    const verifiers = new WeakMap<Context, (token: string) => TokenClaims>()
+    const verifiers = new WeakMap<Context, Verifier>()
     function verify(context: Context, token: string): TokenClaims | null {
+        if (token.length > LONGEST_TOKEN) return null
         let verifier = verifiers.get(context)
         if (!verifier) {
-            verifier = createVerifier({
+            const check: Verifier = createVerifier({
                 key: context.keyFor(purpose),
                 algorithms: ["HS256"],
                 // Expiry follows the injected clock.
                 ignoreExpiration: true,
             })
+            verifier = memoize(REMEMBERED_TOKENS, check)
             verifiers.set(context, verifier)
         }
         try {

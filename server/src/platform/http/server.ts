@@ -1,7 +1,6 @@
 import type { Access } from "@avalado/contract/core/endpoint"
 import { commonErrors } from "@avalado/contract/core/errors"
 import { check } from "@avalado/contract/core/issues"
-import helmet from "@fastify/helmet"
 import swagger from "@fastify/swagger"
 import Fastify, {
     type FastifyBaseLogger,
@@ -16,6 +15,7 @@ import { ApiError } from "../errors"
 import { limitAddresses } from "./addressLimit"
 import "./caller"
 import { replyWithError } from "./errorReplies"
+import { addSecurityHeaders } from "./securityHeaders"
 
 export interface DeclaredRoute {
     method: string
@@ -102,19 +102,7 @@ export async function createHttpServer(
     http.setNotFoundHandler(() => {
         throw new ApiError(commonErrors.not_found)
     })
-    const dsn = settings.EXPO_PUBLIC_SENTRY_DSN
-    const sentry = dsn ? [new URL(dsn).origin] : []
-    await http.register(helmet, {
-        contentSecurityPolicy: {
-            directives: {
-                imgSrc: ["'self'", "data:", "blob:"],
-                mediaSrc: ["'self'", "blob:"],
-                connectSrc: ["'self'", "data:", "blob:", ...sentry],
-                // It would break a server that is reached without TLS.
-                upgradeInsecureRequests: null,
-            },
-        },
-    })
+    addSecurityHeaders(http, settings)
     await limitAddresses(http, context)
     await http.register(swagger, {
         openapi: {

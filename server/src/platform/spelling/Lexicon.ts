@@ -1,4 +1,4 @@
-import { SortedWords } from "./SortedWords"
+import { Trie } from "./Trie"
 import { soundOf } from "./sound"
 
 /** The letters a typed word needs before each kind of guess is safe. */
@@ -6,8 +6,8 @@ const SHORTEST = { soundPrefix: 4, oneTypo: 4, typoInPrefix: 5, twoTypos: 8 }
 
 /** Folded words that can be found by their start, their sound or a misspelling. */
 export class Lexicon {
-    private readonly spellings = new SortedWords()
-    private readonly sounds = new SortedWords()
+    private readonly spellings = new Trie()
+    private readonly sounds = new Trie()
     private readonly wordsBySound = new Map<string, string[]>()
 
     constructor(words: Iterable<string> = []) {

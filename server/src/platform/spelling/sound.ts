@@ -1,3 +1,8 @@
+import { memoize } from "../memoize"
+
+/** One search asks about the same word many times. */
+const RECENT_WORDS = 64
+
 // In order: each rule sees the result of those before it.
 const SOUND_RULES: [RegExp, string][] = [
     [/ph/g, "f"],
@@ -16,9 +21,9 @@ const SOUND_RULES: [RegExp, string][] = [
 ]
 
 /** The same key for folded words that sound alike in Mexican Spanish. */
-export function soundOf(word: string): string {
-    return SOUND_RULES.reduce(
+export const soundOf = memoize(RECENT_WORDS, (word): string =>
+    SOUND_RULES.reduce(
         (sound, [spelling, letter]) => sound.replace(spelling, letter),
         word,
-    )
-}
+    ),
+)

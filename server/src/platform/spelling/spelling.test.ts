@@ -1,7 +1,7 @@
 import fc from "fast-check"
 import { expect, test } from "vitest"
 import { Lexicon } from "./Lexicon"
-import { SortedWords } from "./SortedWords"
+import { Trie } from "./Trie"
 import { soundOf } from "./sound"
 
 function distance(a: string, b: string): number {
@@ -18,13 +18,16 @@ function distance(a: string, b: string): number {
 test("near finds what measuring every word finds", () => {
     const word = fc.stringMatching(/^[abc]{1,5}$/)
     const property = fc.property(
-        fc.uniqueArray(word),
+        fc.uniqueArray(word, { maxLength: 80, size: "max" }),
         word,
         fc.nat(2),
         fc.boolean(),
-        (words, typed, edits, asPrefix) => {
-            const sorted = new SortedWords()
-            words.forEach((each) => sorted.add(each))
+        (added, typed, edits, asPrefix) => {
+            const trie = new Trie()
+            added.forEach((each) => trie.add(each))
+            const words = added.filter((_, at) => at % 4 !== 3)
+            for (const each of added)
+                if (!words.includes(each)) trie.remove(each)
             const starts = (each: string) =>
                 Array.from({ length: 6 }, (_, end) => each.slice(0, end))
             const expected = words.filter((each) =>
@@ -32,7 +35,7 @@ test("near finds what measuring every word finds", () => {
                     (start) => distance(start, typed) <= edits,
                 ),
             )
-            expect(sorted.near(typed, edits, asPrefix).sort()).toEqual(
+            expect(trie.near(typed, edits, asPrefix).sort()).toEqual(
                 expected.sort(),
             )
         },

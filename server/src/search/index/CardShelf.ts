@@ -3,12 +3,14 @@ import type {
     Badge,
     VerifiedState,
 } from "@avalado/contract/verification/badges"
+import { LruMap } from "toad-cache"
 import { findMunicipality } from "../../places/places"
 
 export type Entry = Omit<Card, "cityName" | "matchedSpecialty">
 
 /** PostgreSQL's text cannot hold it. */
 const SEPARATOR = "\0"
+const UNPACKED_CARDS = 4096
 
 /**
  * Each slot's card as one short string, with repeated texts replaced by
@@ -20,6 +22,9 @@ export class CardShelf {
     private readonly texts: (string | null)[] = []
     private readonly codes = new Map<string | null, number>()
 
+    /** The same few people lead most lists. */
+    private readonly unpacked = new LruMap<Card>(UNPACKED_CARDS)
+
     has(slot: number): boolean {
         return !!this.packed[slot]
     }
@@ -27,9 +32,17 @@ export class CardShelf {
     set(slot: number, entry: Entry | null): void {
         while (this.packed.length < slot) this.packed.push(null)
         this.packed[slot] = entry && this.pack(entry)
+        this.unpacked.delete(slot)
     }
 
+    /** A shallow copy. */
     get(slot: number): Card {
+        let card = this.unpacked.get(slot)
+        if (!card) this.unpacked.set(slot, (card = this.unpack(slot)))
+        return { ...card }
+    }
+
+    private unpack(slot: number): Card {
         const fields = this.packed[slot]!.split(SEPARATOR)
         let at = 0
         const next = (): string => fields[at++]!
