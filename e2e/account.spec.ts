@@ -146,7 +146,7 @@ test("an expired token is refreshed once; a suspension signs out with its messag
 
     await server.db
         .update(users)
-        .set({ status: "suspended" })
+        .set({ status: "suspended", closedAt: new Date() })
         .where(eq(users.id, client.id))
     await page.reload()
     await expect(page.getByText(/Your account is suspended/)).toBeVisible()

@@ -8,12 +8,14 @@ import {
     type InfiniteData,
     type QueryKey,
     useInfiniteQuery,
+    type UseInfiniteQueryOptions,
     type UseInfiniteQueryResult,
 } from "@tanstack/react-query"
 import { useMemo } from "react"
 import { callApi } from "../services/api/client"
 import {
     keyOf,
+    queryClient,
     type ReadOptions,
     toQueryOptions,
 } from "../services/api/queryClient"
@@ -32,24 +34,21 @@ export type PagedQuery<Item, Response = unknown> = UseInfiniteQueryResult<
     firstPage: Response | undefined
 }
 
-export function usePagedQuery<E extends Endpoint>(
+type PagedOptions<Response> = UseInfiniteQueryOptions<
+    Response,
+    Error,
+    InfiniteData<Response>,
+    QueryKey,
+    string | undefined
+>
+
+function toPagedOptions<E extends Endpoint>(
     endpoint: E,
     request: RequestOf<E>,
-    options: ReadOptions = {},
-): PagedQuery<ItemOf<ResponseOf<E>>, ResponseOf<E>> {
-    type Response = ResponseOf<E>
-    type Paged = Page<ItemOf<Response>>
-
-    const queryKey = [...keyOf(endpoint, request), "pages"]
-    useRefetchOnFocus(queryKey)
-    const query = useInfiniteQuery<
-        Response,
-        Error,
-        InfiniteData<Response>,
-        QueryKey,
-        string | undefined
-    >({
-        queryKey,
+    options: ReadOptions,
+): PagedOptions<ResponseOf<E>> {
+    return {
+        queryKey: [...keyOf(endpoint, request), "pages"],
         initialPageParam: undefined,
         queryFn: ({ pageParam: cursor, signal }) => {
             const { query: filters } = request as { query?: object }
@@ -59,12 +58,37 @@ export function usePagedQuery<E extends Endpoint>(
                 { signal },
             )
         },
-        getNextPageParam: (page) => (page as Paged).nextCursor,
+        getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
         ...toQueryOptions(endpoint, options),
+    }
+}
+
+/** Loads the first page for a `usePagedQuery` that is about to ask. It never rejects. */
+export function prefetchPaged<E extends Endpoint>(
+    endpoint: E,
+    request: RequestOf<E>,
+    options: ReadOptions,
+): Promise<void> {
+    return queryClient.prefetchInfiniteQuery({
+        ...toPagedOptions(endpoint, request, options),
+        pages: 1,
     })
+}
+
+export function usePagedQuery<E extends Endpoint>(
+    endpoint: E,
+    request: RequestOf<E>,
+    options: ReadOptions = {},
+): PagedQuery<ItemOf<ResponseOf<E>>, ResponseOf<E>> {
+    const paged = toPagedOptions(endpoint, request, options)
+    useRefetchOnFocus(paged.queryKey)
+    const query = useInfiniteQuery(paged)
     const pages = query.data?.pages
     const items = useMemo(
-        () => pages?.flatMap((page) => (page as Paged).items) ?? [],
+        () =>
+            pages?.flatMap(
+                (page) => (page as Page<ItemOf<ResponseOf<E>>>).items,
+            ) ?? [],
         [pages],
     )
     return { ...query, items, firstPage: pages?.[0] }

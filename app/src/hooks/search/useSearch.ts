@@ -1,11 +1,14 @@
 import { searchProfessionals } from "@avalado/contract/search/endpoints"
 import type { Card, SearchResults } from "@avalado/contract/search/schemas"
-import { useMemo } from "react"
 import { ApiError } from "../../services/api/ApiError"
 import { useSearchStore } from "../../store/searchStore"
 import { usePlaceLabel, usePlaceLabeler } from "../places/usePlace"
-import { type PagedQuery, usePagedQuery } from "../usePagedQuery"
+import { type PagedQuery, prefetchPaged, usePagedQuery } from "../usePagedQuery"
 import { type Criteria, type SearchLink, useSearchLink } from "./useSearchLink"
+
+/** An answer is kept only long enough to be drawn, since a badge may change at any time. */
+const READING = { keepPrevious: true, staleTime: 300, gcTime: 300 }
+const HEAD_START_MS = 300
 
 export interface Search extends SearchLink {
     /** With the city that the text names, if it names one. */
@@ -20,25 +23,20 @@ export interface Search extends SearchLink {
     changeCity: (city: string | undefined, more?: Partial<Criteria>) => void
     clearFilters: () => void
     /** The search was worth keeping: it was submitted, or a result was opened. */
-    keep: () => void
-}
-
-/** Someone whose rating changed between two pages may come in both. */
-function withoutRepeats(cards: Card[]): Card[] {
-    return [...new Map(cards.map((card) => [card.userId, card])).values()]
+    keep: (text: string) => void
+    /** Starts the search for a text. Ends with its answer, or soon if that is slow. */
+    askAhead: (text: string) => Promise<unknown>
 }
 
 export function useSearch(): Search {
     const { criteria, type, change } = useSearchLink()
     const rememberText = useSearchStore((store) => store.rememberText)
-    // Each search has its own key, so a late answer to an older one is never
-    // shown. None is cached, since a badge may have changed since.
+    // Each search has its own key, so a late answer to an older one is never shown.
     const query = usePagedQuery(
         searchProfessionals,
         { query: criteria },
-        { keepPrevious: true, gcTime: 0 },
+        READING,
     )
-    const items = useMemo(() => withoutRepeats(query.items), [query.items])
     const labelOf = usePlaceLabeler()
     const chosenLabel = usePlaceLabel(criteria.city)
 
@@ -59,19 +57,24 @@ export function useSearch(): Search {
         words,
         isCityUnknown:
             query.error instanceof ApiError && "city" in query.error.fields,
-        results: { ...query, items },
+        results: query,
         type,
         change,
         changeCity,
         clearFilters: () => changeCity(undefined, { verified: false }),
-        keep() {
-            const text = criteria.q.trim()
-            if (text) rememberText(text)
-            change(
-                typedCity && !query.isPlaceholderData
-                    ? { city: typedCity.id }
-                    : {},
-            )
+        keep(q) {
+            if (q.trim()) rememberText(q.trim())
+            const isAnswered = q === criteria.q && !query.isPlaceholderData
+            change(typedCity && isAnswered ? { city: typedCity.id } : { q })
         },
+        askAhead: (q) =>
+            Promise.race([
+                prefetchPaged(
+                    searchProfessionals,
+                    { query: { ...criteria, q } },
+                    READING,
+                ),
+                new Promise((resolve) => setTimeout(resolve, HEAD_START_MS)),
+            ]),
     }
 }

@@ -62,7 +62,8 @@ export function useSearchLink(): SearchLink {
             }
             setParams(toLink({ q: text, ...filters }))
             useSearchStore.setState({ filters })
-            setTyped(undefined)
+            // The pause may end just as newer text arrives, which must outlive it.
+            setTyped((now) => (now === q || "q" in changes ? undefined : now))
         },
         [q, city, verified, sort, setParams],
     )

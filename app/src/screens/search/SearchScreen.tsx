@@ -1,4 +1,3 @@
-import { LONGEST_QUERY } from "@avalado/contract/places/schemas"
 import { type Card, SEARCH_ORDERS } from "@avalado/contract/search/schemas"
 import type { FlashListRef } from "@shopify/flash-list"
 import { type ReactElement, useCallback, useEffect, useRef } from "react"
@@ -6,12 +5,12 @@ import { useTranslation } from "react-i18next"
 import { EmptyState } from "../../components/common/EmptyState"
 import { PagedList } from "../../components/common/PagedList"
 import { Screen } from "../../components/common/Screen"
-import { SearchPill } from "../../components/common/SearchPill"
 import { SortPill } from "../../components/common/SortPill"
 import { FilterSheet } from "../../components/features/search/FilterSheet"
 import { NoResults } from "../../components/features/search/NoResults"
 import { ResultRow } from "../../components/features/search/ResultRow"
 import { ResultsHeader } from "../../components/features/search/ResultsHeader"
+import { SearchBox } from "../../components/features/search/SearchBox"
 import { useSearch } from "../../hooks/search/useSearch"
 import { goTo } from "../../navigation/navigate"
 
@@ -31,7 +30,7 @@ export function SearchScreen(): ReactElement {
         latest.current = search
     })
     const open = useCallback((userId: string) => {
-        latest.current.keep()
+        latest.current.keep(latest.current.criteria.q)
         goTo("Profile", { userId })
     }, [])
 
@@ -54,17 +53,7 @@ export function SearchScreen(): ReactElement {
                     <FilterSheet search={search} />
                 </>
             }
-            toolbar={
-                <SearchPill
-                    label={t("box")}
-                    value={q}
-                    onChange={search.type}
-                    onSubmit={search.keep}
-                    // Browser history must hold the text before another screen opens.
-                    onBlur={() => search.change({})}
-                    maxLength={LONGEST_QUERY}
-                />
-            }
+            toolbar={<SearchBox search={search} />}
         >
             <PagedList
                 listRef={list}
