@@ -6,7 +6,12 @@ import { createClient, expect, test } from "./support/fixtures"
 const VALLADOLID = "31102"
 const TIZIMIN = "31096"
 
+let isListed = false
+
 test.beforeAll(async ({ sharedServer }) => {
+    // A worker that comes back to this file runs the hook again.
+    if (isListed) return
+    isListed = true
     const person = (name: string, profession: string, city = VALLADOLID) => ({
         displayName: `${name} Zubizarreta`,
         profession,
