@@ -4,7 +4,7 @@ import { MINUTE_MS } from "../platform/clock"
 import type { Context } from "../platform/context"
 import { keepWhenLarge } from "../platform/keepWhenLarge"
 import { INFO_PATHS, type Markup } from "./layout"
-import { listPublicSlugs, listSitemapStarts } from "./queries"
+import { listPublicSlugs, listSitemapStarts, toPublicStarts } from "./queries"
 
 const SCHEMA = "http://www.sitemaps.org/schemas/sitemap/0.9"
 
@@ -37,7 +37,8 @@ export async function sitemap(
 ): Promise<Markup> {
     const { db, publicUrl } = context
     if (from === undefined) {
-        const [, ...later] = await sitemapStarts(context)
+        const starts = await sitemapStarts(context)
+        const later = await toPublicStarts(db, starts.slice(1))
         if (later.length > 0) return sitemapIndex(publicUrl, ["", ...later])
     }
     const pages = from ? [] : ["/", ...Object.values(INFO_PATHS)]

@@ -97,6 +97,21 @@ export async function listSitemapStarts(db: Db): Promise<string[]> {
     return rows.map((row) => row.slug)
 }
 
+/** A slug holds a name, so each start moves on to a profile that is public now. */
+export async function toPublicStarts(
+    db: Db,
+    starts: string[],
+): Promise<string[]> {
+    const { slug } = profiles
+    const rows = await rowsOf<{ slug: string }>(
+        db,
+        sql`select distinct first.slug from unnest(${sql.param(starts)}::text[]) start, lateral (
+            select ${slug} from ${profiles} where ${IS_PUBLIC} and ${slug} >= start order by ${slug} limit 1
+        ) first order by 1`,
+    )
+    return rows.map((row) => row.slug)
+}
+
 export async function listPublicSlugs(db: Db, from: string): Promise<string[]> {
     const stretch = db
         .select({ slug: profiles.slug, userId: profiles.userId })

@@ -206,6 +206,12 @@ test("a large directory is split into sitemaps that hold each profile once", asy
     expect([maps.length, many.length, new Set(many).size]).toEqual([
         2, 5001, 5001,
     ])
+
+    const boundary = maps[1]!.split("=")[1]!
+    await server.db.execute(sql`
+        update users set status = 'suspended'
+        where id = (select user_id from profiles where slug = ${boundary})`)
+    expect(await ok(get("/sitemap.xml"))).not.toContain(boundary)
 })
 
 test.each([
