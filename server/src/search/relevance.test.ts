@@ -31,9 +31,18 @@ test.each([
     ["abogado en juarez", "08037"],
     ["therapist in cancun", "psicologo"],
     ["physical therapist", "fisioterapeuta"],
+    ["abogado en materia penal", "Derecho penal"],
+    ["Ma. de la Luz Pérez", "Pérez-Gavilán"],
+    ["perezgavilan", "Pérez-Gavilán"],
+    ["Jo\u200bsé Mu\u00adñoz", "José Muñoz"],
 ])("%s means %s", (q, label) => {
     expect(has(ask(q).items[0], label)).toBe(true)
 })
+
+test.each(["hematólogo", "patología", "fisiatra", "genetistas", "sexóloga"])(
+    "%s, which nobody practises, is no typo for another field",
+    (q) => expect(ask(q).items).toEqual([]),
+)
 
 test.each(["tuningQueries.txt", "laterQueries.txt"])(
     "98 in 100 of %s put a right result first",

@@ -7,7 +7,8 @@ import {
     namesTopic,
     topicWords,
 } from "../vocabulary/topics"
-import { stemOf, TITLES } from "../vocabulary/words"
+import { isUnlistedField } from "../vocabulary/unlisted"
+import { NAME_ABBREVIATIONS, stemOf, TITLES } from "../vocabulary/words"
 
 /** How far a reading is from what was typed. A match's costs add up; the lowest leads. */
 export const COST = {
@@ -83,11 +84,16 @@ export function spell(
     const exact = [TITLES.get(typed) ?? [], typed].flat().filter(isTopicWord)
 
     let asName = costing(COST.exact, isName ? [typed] : [])
+    const inFull = NAME_ABBREVIATIONS.get(typed)
+    if (inFull) asName.push({ word: inFull, cost: COST.related })
     let asWord = costing(COST.exact, forms)
     // The surname Segura only shares its stem with "seguros".
     const isNameFirst = isName && !isSpelledAsTopic(typed)
     let asTopic = costing(isNameFirst ? COST.related : COST.exact, exact)
-    const isKnown = forms.length > 0 || (exact.length > 0 && !isNameFirst)
+    const isKnown =
+        isUnlistedField(stem) ||
+        forms.length > 0 ||
+        (exact.length > 0 && !isNameFirst)
     const mayBeWrong = !isKnown && !/\d/.test(typed)
     const isStart = isOpen && typed.length <= LONGEST_START
     if (isOpen && !isStart) asName = asName.concat(longer(names, typed))

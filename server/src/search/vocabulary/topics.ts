@@ -97,9 +97,9 @@ for (const phrase of [...phrasesByKey.values()].flat()) {
 
 export const topicWords = new Lexicon(spellings.keys())
 
-/** A word of `topicWords` with its accents. */
+/** A word of `topicWords` with its accents, and any other as it is. */
 export function spellingOf(word: string): string {
-    return spellings.get(word)!
+    return spellings.get(word) ?? word
 }
 
 /** In the vocabulary as it stands or as a plural, not only by its stem. */

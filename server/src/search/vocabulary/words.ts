@@ -1,4 +1,4 @@
-import { foldText } from "@avalado/contract/core/text"
+import { foldText, withoutInvisibles } from "@avalado/contract/core/text"
 
 function setOf(words: string): Set<string> {
     return new Set(words.trim().split(/\s+/))
@@ -19,7 +19,7 @@ export const FILLERS = setOf(`
     recomendado recomendada verificado verificada verificados verificadas
     especialista especialistas especializado especializada especialidad
     experto experta profesional profesionales profesionista profesionistas
-    cedula numero num no
+    cedula numero num no materia
     an and at for i in my near need of the to who with find looking want
     best good specialist specialists license
 `)
@@ -51,6 +51,22 @@ export const VAGUE_WORDS = setOf(`
     evaluacion examen manejo tratamiento tratamientos
 `)
 
+/** How common names are shortened. */
+export const NAME_ABBREVIATIONS = new Map(
+    Object.entries({
+        ma: "maria",
+        fco: "francisco",
+        gpe: "guadalupe",
+        fdez: "fernandez",
+        glez: "gonzalez",
+        gtz: "gutierrez",
+        hdez: "hernandez",
+        hdz: "hernandez",
+        mtz: "martinez",
+        rdz: "rodriguez",
+    }),
+)
+
 // What tells a field from its practitioner, in Spanish and in English.
 const DERIVED =
     /(?<=^.{4,})(?:ista|euta|ic[oa]|i[ao]|(?<!phys)ician|ist|ic|ie|y)s?$|(?<=^.{3,})(?:[aeo]s?|s)$/
@@ -75,7 +91,7 @@ export interface Word {
 
 export function splitWords(text: string): Word[] {
     // "C.P." is the one title that is written as two words.
-    const runs = text
+    const runs = withoutInvisibles(text)
         .normalize("NFKC")
         .replace(/\bc\.\s?p\b\.?/gi, "CP ")
         .match(/[\p{L}\p{N}\p{M}]+/gu)
@@ -88,8 +104,14 @@ export function meaningfulWords(text: string): Word[] {
     return splitWords(text).filter(({ folded }) => !FILLERS.has(folded))
 }
 
+/** Also "maria" for "Ma.", and "perezgavilan" for "Pérez-Gavilán". */
 export function nameWords(displayName: string): string[] {
-    return foldText(displayName)
-        .split(" ")
+    const words = foldText(displayName).split(" ")
+    const compounds = displayName.match(/[^\s'’-]+(?:['’-][^\s'’-]+)+/g) ?? []
+    return words
+        .concat(
+            words.map((word) => NAME_ABBREVIATIONS.get(word) ?? ""),
+            compounds.map((each) => foldText(each).replaceAll(" ", "")),
+        )
         .filter((word) => word !== "" && !TITLES.has(word))
 }
