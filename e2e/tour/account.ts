@@ -9,7 +9,7 @@ const newcomer = ({ server }: TourTools) =>
     })
 
 export const stops: Stop[] = [
-    { name: "welcome", path: "", isInDocs: true },
+    { name: "welcome", path: "" },
     {
         name: "registration errors",
         path: "",

@@ -44,6 +44,11 @@ test.each(["hematólogo", "patología", "fisiatra", "genetistas", "sexóloga"])(
     (q) => expect(ask(q).items).toEqual([]),
 )
 
+test.each(["doctor en la noche", "dentista en domingo"])(
+    "%s is not sent to a small town",
+    (q) => expect(ask(q).city).toBeNull(),
+)
+
 test.each(["tuningQueries.txt", "laterQueries.txt"])(
     "98 in 100 of %s put a right result first",
     (file) => {

@@ -1,11 +1,11 @@
 import { withoutTitles } from "@avalado/contract/verification/names"
-import { Image } from "expo-image"
 import { memo, type ReactElement } from "react"
-import { StyleSheet, View } from "react-native"
+import { View } from "react-native"
 import { RADIUS } from "../../config/theme/tokens"
 import { createStyles } from "../../hooks/useTheme"
 import { serverUrl } from "../../services/api/http"
 import { AppText } from "./AppText"
+import { AvatarPhoto } from "./AvatarPhoto"
 import { Icon } from "./Icon"
 
 interface AvatarProps {
@@ -51,14 +51,7 @@ export const Avatar = memo(function Avatar({
             ) : (
                 <Icon name="account" size={size * 0.6} />
             )}
-            {!!path && (
-                <Image
-                    source={{ uri: serverUrl(path) }}
-                    recyclingKey={path}
-                    alt=""
-                    style={StyleSheet.absoluteFill}
-                />
-            )}
+            {!!path && <AvatarPhoto url={serverUrl(path)} />}
         </View>
     )
 })

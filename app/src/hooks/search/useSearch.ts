@@ -8,6 +8,8 @@ import { type Criteria, type SearchLink, useSearchLink } from "./useSearchLink"
 
 /** An answer is kept only long enough to be drawn, since a badge may change at any time. */
 const READING = { keepPrevious: true, staleTime: 300, gcTime: 300 }
+/** Typing always asks again, and a slow phone must still find the answer when it draws. */
+const AHEAD = { staleTime: 0, gcTime: 1000 }
 const HEAD_START_MS = 300
 
 export interface Search extends SearchLink {
@@ -72,7 +74,7 @@ export function useSearch(): Search {
                 prefetchPaged(
                     searchProfessionals,
                     { query: { ...criteria, q } },
-                    READING,
+                    AHEAD,
                 ),
                 new Promise((resolve) => setTimeout(resolve, HEAD_START_MS)),
             ]),

@@ -14,6 +14,7 @@ const MARKERS = new Set(["en", "in", "cerca", "near"])
 const SUBJECT_WORDS = /^(especiali|expert|licenciad|maestr|ingenier)/
 const MOST_PLACE_WORDS = 12
 const SHORTEST_GUESS = 3
+const SMALL_TOWN = { population: 100_000, shortestGuess: 8 }
 
 function foldedOf(words: Word[]): string[] {
     return words.map((word) => word.folded)
@@ -40,6 +41,14 @@ function roughly(words: Word[]): Place[] {
         : placesLike(folded)
 }
 
+/** Most short words resemble some small town: "en la noche" is not Nochistlán. */
+function surely(words: Word[]): Place[] {
+    const isLong = foldedOf(words).join("").length >= SMALL_TOWN.shortestGuess
+    return roughly(words).filter(
+        ({ population }) => isLong || population >= SMALL_TOWN.population,
+    )
+}
+
 /** The city in "dentista en Mérida" or "en Mérida dentista". */
 export function findAnnouncedCity(words: Word[]): NamedCity | undefined {
     for (let at = words.length - 2; at >= 0; at--) {
@@ -51,7 +60,7 @@ export function findAnnouncedCity(words: Word[]): NamedCity | undefined {
             const span = after.slice(0, end)
             let places = exactly(span)
             if (places.length === 0 && end === after.length && mayGuess) {
-                places = roughly(span)
+                places = surely(span)
             }
             if (places.length === 0) continue
             return { places, otherWords: [...before, ...after.slice(end)] }

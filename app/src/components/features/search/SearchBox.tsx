@@ -1,5 +1,5 @@
 import { LONGEST_QUERY } from "@avalado/contract/places/schemas"
-import { type ReactElement, useRef, useState } from "react"
+import { type ReactElement, startTransition, useRef, useState } from "react"
 import { useTranslation } from "react-i18next"
 import type { Search } from "../../../hooks/search/useSearch"
 import { SearchPill } from "../../common/SearchPill"
@@ -21,7 +21,9 @@ export function SearchBox({ search }: { search: Search }): ReactElement {
         const mine = ++turn.current
         setDraft(text)
         await search.askAhead(text)
-        if (mine === turn.current) handOver(search.type, text)
+        if (mine !== turn.current) return
+        // On a slow phone, the next key cuts this drawing short.
+        startTransition(() => handOver(search.type, text))
     }
 
     return (
