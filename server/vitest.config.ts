@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os"
 import { defineConfig } from "vitest/config"
 
 export default defineConfig({
@@ -7,5 +8,7 @@ export default defineConfig({
         hookTimeout: 120_000,
         // Each file builds its own server, so they can share loaded modules.
         isolate: false,
+        // The default leaves a core idle, which on two cores doubles the time.
+        maxWorkers: Math.min(availableParallelism(), 4),
     },
 })
