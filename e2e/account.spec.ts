@@ -144,11 +144,13 @@ test("an expired token is refreshed once; a suspension signs out with its messag
     await expect(heading(page, "Carla Cliente")).toBeVisible()
     expect(refreshes).toHaveLength(1)
 
+    // Closed meanwhile, so that no request in flight meets the suspension first.
+    await page.goto("about:blank")
     await server.db
         .update(users)
         .set({ status: "suspended", closedAt: new Date() })
         .where(eq(users.id, client.id))
-    await page.reload()
+    await page.goto(`${server.url}/app/me`)
     await expect(page.getByText(/Your account is suspended/)).toBeVisible()
     await expect(button(page, "Sign in")).toBeVisible()
 })

@@ -82,7 +82,9 @@ test("a reviewer rotates a photo, visits the registry without losing what was ty
         "PÉREZ LUNA PABLO",
     )
     await button(page, "The registry is down: postpone").click()
-    await expect(page.getByText(/Case postponed for/)).toBeVisible()
+    await expect(
+        page.getByText(/Case postponed for .*end of the queue/),
+    ).toBeVisible()
 })
 
 test("skipping walks down the queue, and never back to a skipped case", async ({

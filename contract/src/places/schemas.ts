@@ -2,7 +2,6 @@ import * as z from "zod"
 import { pageQuery } from "../core/paging"
 
 export const PLACE_KINDS = ["municipality", "metro", "state"] as const
-export type PlaceKind = (typeof PLACE_KINDS)[number]
 
 export const placeSchema = z.object({
     id: z.string(),

@@ -64,5 +64,3 @@ export async function openSocket(
 
     return { socket, closed, all, next, send, say, settle }
 }
-
-export type TestSocket = Awaited<ReturnType<typeof openSocket>>

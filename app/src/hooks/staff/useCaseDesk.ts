@@ -36,7 +36,8 @@ export interface Desk {
     ) => Promise<void>
     /** From sending a decision until what follows it is open. */
     isDeciding: boolean
-    moveOn: () => Promise<void>
+    /** Opens the next case. The notice says what became of this one. */
+    moveOn: (notice?: string) => Promise<void>
 }
 
 // A case opened from a hint or a report leads back there, where work is still open.
@@ -74,8 +75,8 @@ export function useCaseDesk(staffCase: Case): Desk {
         return version === staffCase.version ? null : "changed"
     }
 
-    async function moveOn(): Promise<void> {
-        const next = await claimNextCase(professionalId)
+    async function moveOn(notice?: string): Promise<void> {
+        const next = await claimNextCase(professionalId, notice)
         if (!navigation.isFocused()) return
         if (next) replaceWith("StaffCase", { professionalId: next })
         else goBack()
@@ -97,7 +98,7 @@ export function useCaseDesk(staffCase: Case): Desk {
         }
     }
 
-    async function advance(): Promise<void> {
+    async function advance(notice: string): Promise<void> {
         const fresh = queryClient.getQueryData<Case>(
             keyOf(caseApi.read, { params: { professionalId } }),
         )
@@ -107,7 +108,7 @@ export function useCaseDesk(staffCase: Case): Desk {
         const origin = navigation.getState()?.routes.at(-2)?.name
         if (origin && DETOUR_ORIGINS.includes(origin)) goBack()
         // The decision stands even if the next case cannot be fetched.
-        else await moveOn().catch(showError)
+        else await moveOn(notice).catch(showError)
     }
 
     return {
@@ -130,7 +131,7 @@ export function useCaseDesk(staffCase: Case): Desk {
                 saveReviewDraft(credentialId)
                 showToast(notice)
                 void invalidate(profileApi.read)
-                await advance()
+                await advance(notice)
             } finally {
                 setIsDeciding(false)
             }

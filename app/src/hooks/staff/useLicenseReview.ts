@@ -125,8 +125,9 @@ export function useLicenseReview(
         approve: () => send(registryMatch === true, true),
         async postpone() {
             await callApi(caseApi.postpone, { params: { professionalId } })
-            showToast(t("license.postponed", { minutes: POSTPONE_MINUTES }))
-            await desk.moveOn()
+            const notice = t("license.postponed", { minutes: POSTPONE_MINUTES })
+            showToast(notice)
+            await desk.moveOn(notice)
         },
     }
 }
