@@ -25,8 +25,22 @@ type ItemOf<Response> = Response extends { items: (infer Item)[] }
     ? Item
     : never
 
-export type PagedQuery<Item, Response = unknown> = UseInfiniteQueryResult<
-    InfiniteData<Response>
+/** Only these redraw a list. An answer that merely grows stale does not. */
+const WATCHED = [
+    "data",
+    "error",
+    "hasNextPage",
+    "isFetchingNextPage",
+    "isFetchNextPageError",
+    "isPending",
+    "isPlaceholderData",
+    "isRefetchError",
+    "isRefetching",
+] satisfies (keyof UseInfiniteQueryResult)[]
+
+export type PagedQuery<Item, Response = unknown> = Pick<
+    UseInfiniteQueryResult<InfiniteData<Response>>,
+    (typeof WATCHED)[number] | "fetchNextPage" | "refetch"
 > & {
     /** Of every loaded page. */
     items: Item[]
@@ -82,7 +96,7 @@ export function usePagedQuery<E extends Endpoint>(
 ): PagedQuery<ItemOf<ResponseOf<E>>, ResponseOf<E>> {
     const paged = toPagedOptions(endpoint, request, options)
     useRefetchOnFocus(paged.queryKey)
-    const query = useInfiniteQuery(paged)
+    const query = useInfiniteQuery({ ...paged, notifyOnChangeProps: WATCHED })
     const pages = query.data?.pages
     const items = useMemo(
         () =>

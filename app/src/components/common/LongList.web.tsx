@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react"
 import { FlatList, type FlatListProps, type ViewStyle } from "react-native"
 
 /** In screens. A list at its top draws little, since a search replaces it at every key. */
-const DRAWN = { atTop: 2, scrolled: 7 }
+const DRAWN = { atTop: 1.2, scrolled: 7 }
 
 // The rows keep to the screen's centred column, and the wheel also works beside it.
 const ACROSS_THE_WINDOW = {
@@ -16,7 +16,7 @@ export function LongList<Item>(props: FlatListProps<Item>): ReactElement {
     return (
         <FlatList
             style={ACROSS_THE_WINDOW}
-            initialNumToRender={6}
+            initialNumToRender={5}
             windowSize={isAtTop ? DRAWN.atTop : DRAWN.scrolled}
             onScroll={({ nativeEvent }) =>
                 setIsAtTop(nativeEvent.contentOffset.y <= 0)

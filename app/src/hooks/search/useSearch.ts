@@ -6,10 +6,11 @@ import { usePlaceLabel, usePlaceLabeler } from "../places/usePlace"
 import { type PagedQuery, prefetchPaged, usePagedQuery } from "../usePagedQuery"
 import { type Criteria, type SearchLink, useSearchLink } from "./useSearchLink"
 
-/** An answer is kept only long enough to be drawn, since a badge may change at any time. */
-const READING = { keepPrevious: true, staleTime: 300, gcTime: 300 }
-/** Typing always asks again, and a slow phone must still find the answer when it draws. */
-const AHEAD = { staleTime: 0, gcTime: 1000 }
+/** An answer is kept only long enough for a slow phone to draw it, since a badge may change at any time. */
+const DRAWING_MS = 1000
+const READING = { keepPrevious: true, staleTime: DRAWING_MS, gcTime: 300 }
+/** Typing always asks again. */
+const AHEAD = { staleTime: 0, gcTime: DRAWING_MS }
 const HEAD_START_MS = 300
 
 export interface Search extends SearchLink {
@@ -31,7 +32,7 @@ export interface Search extends SearchLink {
 }
 
 export function useSearch(): Search {
-    const { criteria, type, change } = useSearchLink()
+    const { criteria, type, hold, change } = useSearchLink()
     const rememberText = useSearchStore((store) => store.rememberText)
     // Each search has its own key, so a late answer to an older one is never shown.
     const query = usePagedQuery(
@@ -61,6 +62,7 @@ export function useSearch(): Search {
             query.error instanceof ApiError && "city" in query.error.fields,
         results: query,
         type,
+        hold,
         change,
         changeCity,
         clearFilters: () => changeCity(undefined, { verified: false }),

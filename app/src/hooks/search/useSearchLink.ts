@@ -32,6 +32,8 @@ export interface SearchLink {
     criteria: Criteria
     /** Reaches the link once typing pauses, since a new link redraws every navigator. */
     type: (text: string) => void
+    /** Takes back a typed text that has not been drawn yet. */
+    hold: () => void
     change: (changes: Partial<Criteria>) => void
 }
 
@@ -80,5 +82,10 @@ export function useSearchLink(): SearchLink {
         if (isMissingFromLink) change({})
     }, [isMissingFromLink, change])
 
-    return { criteria: { q, city, verified, sort }, type: setTyped, change }
+    return {
+        criteria: { q, city, verified, sort },
+        type: setTyped,
+        hold: () => setTyped(typed),
+        change,
+    }
 }

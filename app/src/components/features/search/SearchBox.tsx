@@ -20,6 +20,7 @@ export function SearchBox({ search }: { search: Search }): ReactElement {
     async function type(text: string): Promise<void> {
         const mine = ++turn.current
         setDraft(text)
+        search.hold()
         await search.askAhead(text)
         if (mine !== turn.current) return
         // On a slow phone, the next key cuts this drawing short.
