@@ -1,5 +1,5 @@
 import { LONGEST_QUERY } from "@avalado/contract/places/schemas"
-import { useCallback, useEffect, useState } from "react"
+import { useCallback, useEffect, useRef, useState } from "react"
 import { useParams, useSetParams } from "../../navigation/navigate"
 import type { SearchParams } from "../../navigation/routes/search"
 import { type SearchFilters, useSearchStore } from "../../store/searchStore"
@@ -32,7 +32,7 @@ export interface SearchLink {
     criteria: Criteria
     /** Reaches the link once typing pauses, since a new link redraws every navigator. */
     type: (text: string) => void
-    /** Takes back a typed text that has not been drawn yet. */
+    /** Typing goes on: takes back a text that is not drawn yet, and lets the link wait. */
     hold: () => void
     change: (changes: Partial<Criteria>) => void
 }
@@ -45,13 +45,15 @@ export function useSearchLink(): SearchLink {
     const params = useParams<"Search">() ?? {}
     const setParams = useSetParams<"Search">()
     const remembered = useSearchStore((store) => store.filters)
-    const [typed, setTyped] = useState<string>()
+    // Boxed, so that typing the same text again also starts the pause again.
+    const [typed, setTyped] = useState<{ q: string }>()
+    const pause = useRef<ReturnType<typeof setTimeout>>(undefined)
     const isBare = [params.q, params.city, params.verified, params.sort].every(
         (value) => value === undefined,
     )
     const linked = isBare ? { q: "", ...remembered } : fromLink(params)
     const { city, verified, sort } = linked
-    const q = typed ?? linked.q
+    const q = (typed ?? linked).q
 
     const change = useCallback(
         (changes: Partial<Criteria>) => {
@@ -65,15 +67,17 @@ export function useSearchLink(): SearchLink {
             setParams(toLink({ q: text, ...filters }))
             useSearchStore.setState({ filters })
             // The pause may end just as newer text arrives, which must outlive it.
-            setTyped((now) => (now === q || "q" in changes ? undefined : now))
+            setTyped((now) =>
+                now?.q === q || "q" in changes ? undefined : now,
+            )
         },
         [q, city, verified, sort, setParams],
     )
 
     useEffect(() => {
         if (typed === undefined) return undefined
-        const timer = setTimeout(() => change({}), PAUSE_MS)
-        return () => clearTimeout(timer)
+        pause.current = setTimeout(() => change({}), PAUSE_MS)
+        return () => clearTimeout(pause.current)
     }, [typed, change])
 
     const isMissingFromLink =
@@ -84,8 +88,11 @@ export function useSearchLink(): SearchLink {
 
     return {
         criteria: { q, city, verified, sort },
-        type: setTyped,
-        hold: () => setTyped(typed),
+        type: (text) => setTyped({ q: text }),
+        hold() {
+            clearTimeout(pause.current)
+            setTyped(typed)
+        },
         change,
     }
 }
