@@ -199,6 +199,20 @@ test("text typed just before opening a result is there on coming back, with the 
     await expect(button(page, /Nora Zubizarreta/)).toBeFocused()
 })
 
+test("the link catches up with the text after a key is typed and erased", async ({
+    server,
+    open,
+}) => {
+    const page = await open(await createClient(server), "search")
+    await box(page).fill("zubizarreta")
+    await expectPeople(page, "Irma", "Saúl", "Nora", "Hugo")
+    await page.route(/q=zubizarretax/, () => undefined)
+    await box(page).press("x")
+    await box(page).press("Backspace")
+    await expect(page).toHaveURL(/q=zubizarreta$/)
+    await expect(box(page)).toHaveValue("zubizarreta")
+})
+
 test("a slow search shows a spinner, and a failed one offers Retry", async ({
     server,
     open,
