@@ -10,7 +10,7 @@ import { IconButton } from "../../common/IconButton"
 import { QueryState } from "../../common/QueryState"
 import { Section } from "../../common/Section"
 import { Spinner } from "../../common/Spinner"
-import type { ProfileSlotProps } from "../profiles/ProfileSlot"
+import type { ProfileSlotProps } from "../profiles/ProfileSlotProps"
 import { SlotPicker } from "./SlotPicker"
 
 /** The next 14 days, for the professional's first service. */

@@ -5,7 +5,7 @@ import { useIsOnline } from "../../../hooks/useIsOnline"
 import { goTo } from "../../../navigation/navigate"
 import { Button } from "../../common/Button"
 import { OfflineNotice } from "../../common/OfflineNotice"
-import type { ProfileSlotProps } from "../profiles/ProfileSlot"
+import type { ProfileSlotProps } from "../profiles/ProfileSlotProps"
 
 export function BookButton({
     profile: { userId },

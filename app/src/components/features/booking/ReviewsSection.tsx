@@ -7,7 +7,7 @@ import { Button } from "../../common/Button"
 import { QueryState } from "../../common/QueryState"
 import { Section } from "../../common/Section"
 import { Stack } from "../../common/Stack"
-import type { ProfileSlotProps } from "../profiles/ProfileSlot"
+import type { ProfileSlotProps } from "../profiles/ProfileSlotProps"
 import { RatingSummary } from "./RatingSummary"
 import { ReviewRow } from "./ReviewRow"
 

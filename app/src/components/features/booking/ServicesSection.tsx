@@ -7,7 +7,7 @@ import { IconButton } from "../../common/IconButton"
 import { QueryState } from "../../common/QueryState"
 import { Section } from "../../common/Section"
 import { Stack } from "../../common/Stack"
-import type { ProfileSlotProps } from "../profiles/ProfileSlot"
+import type { ProfileSlotProps } from "../profiles/ProfileSlotProps"
 import { ServiceRow } from "./ServiceRow"
 
 export function ServicesSection({

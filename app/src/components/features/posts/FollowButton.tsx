@@ -5,7 +5,7 @@ import { useApiMutation } from "../../../hooks/useApiMutation"
 import { useApiQuery } from "../../../hooks/useApiQuery"
 import { useIsOnline } from "../../../hooks/useIsOnline"
 import { Button } from "../../common/Button"
-import type { ProfileSlotProps } from "../profiles/ProfileSlot"
+import type { ProfileSlotProps } from "../profiles/ProfileSlotProps"
 
 export function FollowButton({ profile }: ProfileSlotProps): ReactElement {
     const { t } = useTranslation("posts")

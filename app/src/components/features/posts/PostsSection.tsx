@@ -7,7 +7,7 @@ import { AppText } from "../../common/AppText"
 import { Button } from "../../common/Button"
 import { QueryState } from "../../common/QueryState"
 import { Section } from "../../common/Section"
-import type { ProfileSlotProps } from "../profiles/ProfileSlot"
+import type { ProfileSlotProps } from "../profiles/ProfileSlotProps"
 import { PostRow } from "./PostRow"
 import { WritePrompt } from "./WritePrompt"
 

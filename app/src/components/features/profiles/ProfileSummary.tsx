@@ -15,7 +15,7 @@ import { Row } from "../../common/Row"
 import { FollowButton } from "../posts/FollowButton"
 import { SafetyActions } from "../safety/SafetyActions"
 import { VerifiedMark } from "../verification/VerifiedMark"
-import type { ProfileSlotProps } from "./ProfileSlot"
+import type { ProfileSlotProps } from "./ProfileSlotProps"
 
 export function ProfileSummary(props: ProfileSlotProps): ReactElement {
     const { t } = useTranslation("profiles")

@@ -5,7 +5,7 @@ import { Icon } from "../../common/Icon"
 import { Row } from "../../common/Row"
 import { Section } from "../../common/Section"
 import { Stack } from "../../common/Stack"
-import type { ProfileSlotProps } from "./ProfileSlot"
+import type { ProfileSlotProps } from "./ProfileSlotProps"
 
 export function TrainingSection({
     profile,

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next"
 import { goTo } from "../../../navigation/navigate"
 import { Button } from "../../common/Button"
 import { InlineAlert } from "../../common/InlineAlert"
-import type { ProfileSlotProps } from "./ProfileSlot"
+import type { ProfileSlotProps } from "./ProfileSlotProps"
 
 export function UnverifiedNotice({
     profile,

@@ -44,7 +44,7 @@ export function CaseLayout({
     const isPinned = !useIsCramped()
     const { staffCase } = desk
     const { professionalId: userId, waitingSince, verifiedState } = staffCase
-    const next = usePress(() => desk.moveOn())
+    const next = usePress(desk.moveOn)
     useShortcuts({ n: next.press })
 
     const standing = waitingSince

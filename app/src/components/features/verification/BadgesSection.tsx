@@ -11,7 +11,7 @@ import { useIsCramped } from "../../../hooks/useTextRoom"
 import { Icon } from "../../common/Icon"
 import { ListRow } from "../../common/ListRow"
 import { Section } from "../../common/Section"
-import type { ProfileSlotProps } from "../profiles/ProfileSlot"
+import type { ProfileSlotProps } from "../profiles/ProfileSlotProps"
 import { BadgeSheet } from "./BadgeSheet"
 import { KIND_ICONS } from "./kindIcons"
 

@@ -8,7 +8,7 @@ import { Row } from "../../common/Row"
 import { Section } from "../../common/Section"
 import { Stack } from "../../common/Stack"
 import { Tag } from "../../common/Tag"
-import type { ProfileSlotProps } from "../profiles/ProfileSlot"
+import type { ProfileSlotProps } from "../profiles/ProfileSlotProps"
 
 export function SpecialtyList({
     profile,
