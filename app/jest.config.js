@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os")
+
 // West of UTC, as the app's users are.
 process.env.TZ = "America/Mexico_City"
 
@@ -7,6 +9,8 @@ const UNCOMPILED =
 
 module.exports = {
     testTimeout: 60_000,
+    // The default leaves a core idle.
+    maxWorkers: Math.min(availableParallelism(), 4),
     projects: ["ios", "android"].map((platform) => ({
         preset: `jest-expo/${platform}`,
         displayName: platform,
