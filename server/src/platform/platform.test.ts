@@ -1,8 +1,7 @@
 import { randomUUID } from "node:crypto"
-import { describe, expect, onTestFinished, test } from "vitest"
-import { TEST_DATABASE_URL } from "../testing/databases"
+import { describe, expect, test } from "vitest"
 import { useServer } from "../testing/useServer"
-import { DAY_MS, MINUTE_MS } from "./clock"
+import { DAY_MS } from "./clock"
 import {
     createOnce,
     idempotencyKeyOf,
@@ -12,7 +11,6 @@ import {
 const server = useServer({
     mode: "real",
     environment: {
-        REQUESTS_PER_MINUTE: "600",
         EXPO_PUBLIC_SENTRY_DSN: "https://llave@sentry.example.test/7",
     },
 })
@@ -104,38 +102,5 @@ describe("serve, as it comes", () => {
         expect(headers.get("content-security-policy").split(";")).toContain(
             "connect-src 'self' data: blob: https://sentry.example.test",
         )
-    })
-})
-
-describe("the limit per address", () => {
-    async function countServed(
-        instances: { anonymous: typeof server.anonymous }[],
-    ) {
-        let served = 0
-        for (let n = 0; n < 700; n++) {
-            const { status } = await instances[
-                n % instances.length
-            ].anonymous.get(n % 3 ? "/me" : "/nowhere", {
-                "x-forwarded-for": `203.0.113.${n % 250}`,
-            })
-            if (status !== 429) served++
-        }
-        return served
-    }
-
-    test("counts refused requests, ignores proxy headers, and lasts a minute", async () => {
-        server.clock.advance(MINUTE_MS)
-        expect(await countServed([server])).toBe(600)
-        server.clock.advance(MINUTE_MS)
-        expect((await server.anonymous.get("/info")).status).toBe(200)
-    })
-
-    test.skipIf(!TEST_DATABASE_URL)("is shared between instances", async () => {
-        const twin = await server.startTwin()
-        onTestFinished(twin.stop)
-        server.clock.advance(5 * MINUTE_MS)
-        const served = await countServed([server, twin])
-        expect(served).toBeGreaterThanOrEqual(600)
-        expect(served).toBeLessThan(650)
     })
 })

@@ -13,13 +13,16 @@ const REPORTS_PER_LIMIT = 50
 
 interface Tally {
     own: number
+    reported: number
+    isReporting: boolean
     /** What the other instances had counted at the last report. */
     elsewhere: number
 }
 
 /**
  * Counts in memory, and reports to the database in batches that nobody waits
- * for. So an address gains at most a batch or two, of 2% each, per instance.
+ * for. So each further instance grants an address a batch or two, of 2% each,
+ * and what it sends while a report is under way.
  */
 function sharedCounts(context: Context): FastifyRateLimitStoreCtor {
     const most = context.settings.REQUESTS_PER_MINUTE
@@ -28,15 +31,22 @@ function sharedCounts(context: Context): FastifyRateLimitStoreCtor {
     let minute = 0
     let tallies = new Map<string, Tally>()
 
-    async function report(address: string, tally: Tally): Promise<void> {
-        const { own } = tally
-        const subject = `${minute}:${address}`
+    async function report(subject: string, tally: Tally): Promise<void> {
+        const { own, reported } = tally
+        tally.reported = own
+        tally.isReporting = true
         try {
-            const total = await countAttempts(context, limit, subject, batch)
+            const total = await countAttempts(
+                context,
+                limit,
+                subject,
+                own - reported,
+            )
             tally.elsewhere = Math.max(tally.elsewhere, total - own)
         } catch (err) {
             context.log.warn({ err }, "address count not shared")
         }
+        tally.isReporting = false
     }
 
     return class implements FastifyRateLimitStore {
@@ -46,11 +56,19 @@ function sharedCounts(context: Context): FastifyRateLimitStoreCtor {
                 minute = Math.floor(now / MINUTE_MS)
                 tallies = new Map()
             }
-            const tally = tallies.get(address) ?? { own: 0, elsewhere: 0 }
+            const tally = tallies.get(address) ?? {
+                own: 0,
+                reported: 0,
+                isReporting: false,
+                elsewhere: 0,
+            }
             tallies.set(address, tally)
             const current = ++tally.own + tally.elsewhere
-            if (tally.own % batch === 0 && current <= most) {
-                void report(address, tally)
+            // One at a time: a report that overtook another would pass for another instance's.
+            const isDue =
+                !tally.isReporting && tally.own - tally.reported >= batch
+            if (isDue && current <= most) {
+                void report(`${minute}:${address}`, tally)
             }
             answer(null, { current, ttl: MINUTE_MS - (now % MINUTE_MS) })
         }
